@@ -1,0 +1,27 @@
+from collections.abc import Iterator
+
+import pytest
+from fastapi.testclient import TestClient
+
+from app.config import Settings
+from app.main import create_app
+from dev.databases import create_temporary_database
+from dev.serve import prepare_database
+
+
+@pytest.fixture(scope="session")
+def settings() -> Iterator[Settings]:
+    with create_temporary_database(Settings().database_url) as database_url:
+        settings = Settings(
+            database_url=database_url,
+            rate_limit_per_minute=1_000_000,
+            coach_model_url=None,
+        )
+        prepare_database(settings)
+        yield settings
+
+
+@pytest.fixture(scope="session")
+def client(settings: Settings) -> Iterator[TestClient]:
+    with TestClient(create_app(settings)) as client:
+        yield client
