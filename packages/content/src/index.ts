@@ -1,0 +1,3 @@
+export * from "./catalog/hands";
+export * from "./catalog/letters";
+export type { Hand, Letter, LetterPart, Stroke } from "./catalog/schemas";
