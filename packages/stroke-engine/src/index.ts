@@ -30,4 +30,18 @@ export {
   type InkState,
 } from "./ink/inkState";
 export { isPressureConstant } from "./ink/isPressureConstant";
+export { combinePartResults } from "./scoring/letter/combinePartResults";
+export { scoreLetterStroke } from "./scoring/letter/scoreLetterStroke";
+export { isGuideMatch } from "./scoring/match/isGuideMatch";
+export { scoreAttempt } from "./scoring/scoreAttempt";
+export { measureSlantDeg } from "./scoring/slant/measureSlantDeg";
+export {
+  type AttemptInput,
+  type AttemptResult,
+  type Fault,
+  type FaultCode,
+  faultCodes,
+  type LetterResult,
+  type LetterStrokeInput,
+} from "./scoring/types";
 export type * from "./types";

@@ -1,0 +1,120 @@
+import {
+  findMinimum,
+  findPeakIndex,
+  getMean,
+  getRootMeanSquare,
+} from "../statistics";
+import type { FaultCode, Finding } from "../types";
+import type { PressurePair } from "./pairPressures";
+
+export interface PressureEvidence {
+  /** With pressures on the exemplar's scale. */
+  pairs: readonly PressurePair[];
+  /** The exemplar's pressure at evenly spaced points, `stepUnits` apart. */
+  profile: readonly number[];
+  stepUnits: number;
+  hasThinUpstrokes: boolean;
+}
+
+/** A possible fault, with the pressure that it predicts for each pair. */
+interface PressureModel {
+  code: FaultCode;
+  amount: number;
+  pressures: number[];
+}
+
+/** A shade that is further out of step is a heavy upstroke, not a timing fault. */
+const MAX_TIMING_ERROR_UNITS = 0.6;
+/** Bounds the number of models for a short guide. */
+const MIN_TIMING_STEP_UNITS = 0.05;
+/** A model that accounts for less of the error leaves it as uneven pressure. */
+const MIN_EXPLAINED_SHARE = 0.3;
+
+/** Proposes shades that start early or end late, by increasing distances. */
+function proposeTimingFaults({
+  pairs,
+  profile,
+  stepUnits,
+}: PressureEvidence): PressureModel[] {
+  const models: PressureModel[] = [];
+  const stride = Math.ceil(MIN_TIMING_STEP_UNITS / stepUnits);
+  for (const [code, sign] of [
+    ["latePressureRelease", -1],
+    ["earlyPressureOnset", 1],
+  ] as const) {
+    let pressures = pairs.map((pair) => profile[pair.guideIndex]);
+    for (
+      let shift = stride;
+      shift * stepUnits <= MAX_TIMING_ERROR_UNITS;
+      shift += stride
+    ) {
+      pressures = pressures.map((pressure, index) =>
+        Math.max(
+          pressure,
+          profile[pairs[index].guideIndex + sign * shift] ?? 0,
+        ),
+      );
+      models.push({ code, amount: shift * stepUnits, pressures });
+    }
+  }
+  return models;
+}
+
+function proposeHeavyUpstroke({
+  pairs,
+  profile,
+  hasThinUpstrokes,
+}: PressureEvidence): PressureModel[] {
+  const risingPairs = pairs.filter((pair) => pair.isRising);
+  if (!hasThinUpstrokes || risingPairs.length === 0) return [];
+  const amount = Math.max(
+    getMean(
+      risingPairs.map((pair) => pair.pressure - profile[pair.guideIndex]),
+    ),
+    0,
+  );
+  const pressures = pairs.map(
+    (pair) => profile[pair.guideIndex] + (pair.isRising ? amount : 0),
+  );
+  return [{ code: "excessUpstrokePressure", amount, pressures }];
+}
+
+/** Returns the single fault that best accounts for `errors`, one per pair. */
+export function diagnosePressure(
+  evidence: PressureEvidence,
+  errors: readonly number[],
+): Finding {
+  const { pairs, profile } = evidence;
+  const measureResidual = ({ pressures }: PressureModel): number =>
+    getRootMeanSquare(
+      pressures.map((pressure, index) => pairs[index].pressure - pressure),
+    );
+  const models = [
+    ...proposeHeavyUpstroke(evidence),
+    ...proposeTimingFaults(evidence),
+  ];
+  const model = models.length > 0 ? findMinimum(models, measureResidual) : null;
+
+  if (
+    !model ||
+    measureResidual(model) >
+      getRootMeanSquare(errors) * (1 - MIN_EXPLAINED_SHARE)
+  ) {
+    const peakIndex = findPeakIndex(errors);
+    return {
+      code: "pressureVariance",
+      amount: errors[peakIndex],
+      fraction: pairs[peakIndex].fraction,
+    };
+  }
+  const explainedErrors = errors.map((error, index) =>
+    model.pressures[index] > profile[pairs[index].guideIndex]
+      ? Math.max(error, 0)
+      : 0,
+  );
+  return {
+    code: model.code,
+    amount: model.amount,
+    fraction: pairs[findPeakIndex(explainedErrors)].fraction,
+  };
+}

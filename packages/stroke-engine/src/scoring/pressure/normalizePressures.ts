@@ -1,0 +1,39 @@
+import { getQuantile } from "../statistics";
+
+/** Quantiles that bound a range without its spikes. */
+const RANGE_RANKS = { low: 0.05, high: 0.95 };
+/** An exemplar whose pressure varies less than this is of even weight. */
+const MIN_CONTRAST = 0.25;
+/** A hairline takes at most this share of the pressure of a full shade. */
+const MAX_HAIRLINE_SHARE = 0.5;
+/** After the sensitivity curve, more than this is heavy for any writer. */
+const MAX_LIGHT_PRESSURE = 0.55;
+
+/** Maps raw `pressures` from the writer's own range onto the scale of `expected`. */
+export function normalizePressures(
+  pressures: readonly number[],
+  expected: readonly number[],
+  pressureExponent: number,
+): number[] {
+  const expectedHigh = getQuantile(expected, RANGE_RANKS.high);
+  if (expectedHigh < MIN_CONTRAST) {
+    // A stroke with no shade does not reveal the writer's range.
+    return pressures.map(
+      (pressure, index) =>
+        expected[index] +
+        Math.max(pressure ** pressureExponent - MAX_LIGHT_PRESSURE, 0) /
+          (1 - MAX_LIGHT_PRESSURE),
+    );
+  }
+
+  const contrast = expectedHigh - getQuantile(expected, RANGE_RANKS.low);
+  const high = getQuantile(pressures, RANGE_RANKS.high);
+  const range = high - getQuantile(pressures, RANGE_RANKS.low);
+  const gain =
+    contrast < MIN_CONTRAST
+      ? high
+      : Math.max(range / contrast, high * (1 - MAX_HAIRLINE_SHARE));
+  return pressures.map(
+    (pressure) => expectedHigh - (high - pressure) / (gain || 1),
+  );
+}

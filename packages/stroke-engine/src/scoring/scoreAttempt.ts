@@ -1,0 +1,66 @@
+import type { Point } from "../geometry/point";
+import { type Comparison, compareAttempt } from "./compareAttempt";
+import {
+  isGuideMatch,
+  MAX_DOT_EXTENT_PT,
+  MAX_TAP_EXTENT_PT,
+} from "./match/isGuideMatch";
+import {
+  getCentroidOffset,
+  getExtent,
+  isFinitePoint,
+  shiftPoints,
+} from "./path/polyline";
+import { isDotGuide, measureDotOffset, scoreDot } from "./scoreDot";
+import { scoreMatch } from "./scoreMatch";
+import { scoreMismatch, scoreReversed } from "./scoreMismatch";
+import { getShapeTolerance } from "./shape/getShapeTolerance";
+import type { AttemptInput, AttemptResult } from "./types";
+
+/** A tap further than this from a dot was not aimed at it. */
+const MAX_TAP_OFFSET_PT = 32;
+/** An attempt within this share of the tolerance is the stroke, even if a small guide makes its outline differ. */
+const CLOSE_TRACE_RATIO = 0.6;
+
+/** Position is scored separately, so a misplaced stroke still matches. */
+function isShapeMatch(guidePath: Point[], attemptPath: Point[]): boolean {
+  return isGuideMatch(
+    guidePath,
+    shiftPoints(attemptPath, getCentroidOffset(attemptPath, guidePath)),
+  );
+}
+
+/** Scores `comparison`, which was built from `input`. */
+export function scoreComparison(
+  input: AttemptInput,
+  comparison: Comparison,
+): AttemptResult {
+  const { guidePath, attemptPath, error } = comparison;
+  const tolerance = getShapeTolerance(input);
+  const isMatch = isShapeMatch(guidePath, attemptPath);
+  if (isMatch && getExtent(guidePath) <= MAX_DOT_EXTENT_PT) {
+    return scoreDot(comparison, tolerance);
+  }
+  if (isMatch) return scoreMatch(input, comparison, tolerance);
+  if (isShapeMatch(guidePath, [...attemptPath].reverse())) {
+    return scoreReversed(comparison, tolerance);
+  }
+  return error <= tolerance * CLOSE_TRACE_RATIO
+    ? scoreMatch(input, comparison, tolerance)
+    : scoreMismatch(comparison, tolerance);
+}
+
+/** Scores one pointer-down to pointer-up against `guide`. Returns null for a stray tap. */
+export function scoreAttempt(input: AttemptInput): AttemptResult | null {
+  const samples = input.samples.filter(isFinitePoint);
+  if (samples.length === 0) return null;
+  const finiteInput = { ...input, samples };
+  const comparison = compareAttempt(finiteInput);
+  const isStrayTap =
+    getExtent(samples) <= MAX_TAP_EXTENT_PT &&
+    !(
+      isDotGuide(input.guide) &&
+      measureDotOffset(comparison) <= MAX_TAP_OFFSET_PT
+    );
+  return isStrayTap ? null : scoreComparison(finiteInput, comparison);
+}

@@ -1,0 +1,59 @@
+import { getArcLengths } from "../../geometry/point";
+import type { Comparison } from "../compareAttempt";
+import { scoreError } from "../statistics";
+import type { Metric } from "../types";
+import { fitSlant, fitStraightSlant } from "./fitSlant";
+
+export interface SlantMetric extends Metric {
+  /** The shear that takes the guide's slant to the attempt's. */
+  shearError: number;
+}
+
+/** Below this height, a finger's ordinary wander outweighs the slant. */
+const MIN_LIMB_HEIGHT_PT = 30;
+/** A flatter stroke is a horizontal, which has no slant. */
+const MAX_LEAN_DEG = 65;
+/** The error that scores 50; a third of it, which a teacher starts to see, scores 90. */
+const TOLERANCE_DEG = 9;
+/** A short limb's tolerance is the angle that moves one end this far. */
+const MIN_TOLERANCE_PT = 14;
+
+/** Returns null when the guide has no slant, or the attempt no limb to measure. */
+export function scoreSlant({
+  guideLine,
+  attemptLine,
+}: Comparison): SlantMetric | null {
+  const expected = fitStraightSlant(guideLine.points);
+  if (
+    !expected ||
+    expected.tallestLimb.height < MIN_LIMB_HEIGHT_PT ||
+    Math.abs(expected.slantDeg - 90) > MAX_LEAN_DEG
+  ) {
+    return null;
+  }
+  const actual = fitSlant(attemptLine.points, expected.direction);
+  if (!actual) return null;
+
+  const errorDeg = actual.slantDeg - expected.slantDeg;
+  const limbLength =
+    expected.tallestLimb.height * Math.hypot(1, expected.shear);
+  const toleranceDeg = Math.max(
+    TOLERANCE_DEG,
+    (Math.atan2(MIN_TOLERANCE_PT, limbLength) * 180) / Math.PI,
+  );
+  const { startIndex, endIndex } = actual.tallestLimb;
+  const arcLengths = getArcLengths(attemptLine.points);
+  return {
+    score: scoreError(errorDeg, toleranceDeg),
+    shearError: actual.shear - expected.shear,
+    finding: {
+      code: "slantDeviation",
+      amount: errorDeg,
+      expectedSlantDeg: expected.slantDeg,
+      fraction:
+        (arcLengths[startIndex] + arcLengths[endIndex]) /
+        2 /
+        attemptLine.length,
+    },
+  };
+}
