@@ -8,6 +8,8 @@ export interface FitOptions {
   maxUnitSize?: number;
   /** Keeps the baseline and the waistline, or the whole square, in view. */
   includesBody?: boolean;
+  /** Keeps the ascender and descender lines in view. */
+  includesExtenders?: boolean;
 }
 
 /** Returns the box around the ink of `guides`, in their own coordinates. */
@@ -29,14 +31,19 @@ export function fitGuides(
     maxUnitSize = Infinity,
     includesBody = false,
   } = options;
+  const { hand } = guides[0];
   const bounds = getInkBounds(guides);
   if (includesBody) {
     bounds.minY = Math.min(bounds.minY, -1);
     bounds.maxY = Math.max(bounds.maxY, 0);
-    if (guides[0].hand.gridType === "square") {
+    if (hand.gridType === "square") {
       bounds.minX = Math.min(bounds.minX, 0);
-      bounds.maxX = Math.max(bounds.maxX, Math.round(bounds.maxX), 1);
+      bounds.maxX = Math.max(bounds.maxX, 1);
     }
+  }
+  if (options.includesExtenders) {
+    bounds.minY = Math.min(bounds.minY, -1 - hand.ascenderHeight);
+    bounds.maxY = Math.max(bounds.maxY, hand.descenderDepth);
   }
   const unitSize = Math.min(
     Math.max(size.width - 2 * paddingX, 1) / (bounds.maxX - bounds.minX),

@@ -1,0 +1,65 @@
+const { withGradleProperties } = require("expo/config-plugins");
+const { version } = require("./package.json");
+
+/** Android's default of 6 MB holds about 2,500 full-length notes. */
+const ASYNC_STORAGE_SIZE_MB = 200;
+
+function withAsyncStorageSize(config) {
+  return withGradleProperties(config, (gradleConfig) => {
+    const key = "AsyncStorage_db_size_in_MB";
+    gradleConfig.modResults = [
+      ...gradleConfig.modResults.filter((item) => item.key !== key),
+      { type: "property", key, value: String(ASYNC_STORAGE_SIZE_MB) },
+    ];
+    return gradleConfig;
+  });
+}
+
+/** @param {string} assetDirectory The path to `assets` from the entry's own directory. */
+function createAppConfig(assetDirectory) {
+  return {
+    name: "Ductus",
+    slug: "ductus",
+    scheme: "ductus",
+    version,
+    icon: `${assetDirectory}/icon.png`,
+    userInterfaceStyle: "automatic",
+    ios: {
+      bundleIdentifier: "app.ductus.mobile",
+      supportsTablet: true,
+      infoPlist: { RCTAsyncStorageExcludeFromBackup: false },
+    },
+    android: {
+      package: "app.ductus.mobile",
+      allowBackup: true,
+      adaptiveIcon: {
+        foregroundImage: `${assetDirectory}/adaptive-icon.png`,
+        monochromeImage: `${assetDirectory}/adaptive-icon.png`,
+        backgroundColor: "#F5EEDF",
+      },
+      blockedPermissions: [
+        "android.permission.READ_EXTERNAL_STORAGE",
+        "android.permission.WRITE_EXTERNAL_STORAGE",
+        "android.permission.SYSTEM_ALERT_WINDOW",
+      ],
+    },
+    plugins: [
+      ["expo-router", { sitemap: false }],
+      [
+        "expo-splash-screen",
+        {
+          image: `${assetDirectory}/adaptive-icon.png`,
+          imageWidth: 240,
+          backgroundColor: "#FAF8F4",
+          dark: {
+            image: `${assetDirectory}/splash-dark.png`,
+            backgroundColor: "#0C0B0A",
+          },
+        },
+      ],
+      withAsyncStorageSize,
+    ],
+  };
+}
+
+module.exports = { createAppConfig };

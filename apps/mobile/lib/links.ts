@@ -1,0 +1,17 @@
+import { router } from "expo-router";
+
+/** Opens the Coach tab with a stroke attached, and optionally a draft question. */
+export function openCoach(params: {
+  strokeId?: string;
+  question?: string;
+}): void {
+  router.dismissTo({ pathname: "/coach", params });
+}
+
+/** Opens the note editor, optionally with a stroke and draft text. */
+export function openNewNote(params: {
+  strokeId?: string;
+  focusText?: string;
+}): void {
+  router.push({ pathname: "/note", params });
+}

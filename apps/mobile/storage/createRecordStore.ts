@@ -1,0 +1,67 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { z } from "zod";
+
+/** Changing a stored shape takes a new version and a migration from each earlier one. */
+const FORMAT_VERSION = 1;
+
+export interface StoredRecords<Value> {
+  values: Value[];
+  /** Records that failed validation. They stay in storage, untouched. */
+  unreadableCount: number;
+}
+
+/** Validated values under one key each. Every method rejects when the device's storage fails. */
+export interface RecordStore<Value> {
+  /** Resolves to null when the record is absent, and rejects when it is unreadable. */
+  read(id: string): Promise<Value | null>;
+  readAll(): Promise<StoredRecords<Value>>;
+  write(id: string, value: Value): Promise<void>;
+  remove(ids: readonly string[]): Promise<void>;
+}
+
+export function createRecordStore<Value>(
+  name: string,
+  valueSchema: z.ZodType<Value>,
+): RecordStore<Value> {
+  const prefix = `ductus/${name}/`;
+  const recordSchema = z.object({
+    formatVersion: z.literal(FORMAT_VERSION),
+    value: valueSchema,
+  });
+  const parseRecord = (json: string): Value =>
+    recordSchema.parse(JSON.parse(json)).value;
+
+  return {
+    async read(id) {
+      const json = await AsyncStorage.getItem(prefix + id);
+      return json === null ? null : parseRecord(json);
+    },
+
+    async readAll() {
+      const keys = (await AsyncStorage.getAllKeys()).filter((key) =>
+        key.startsWith(prefix),
+      );
+      const result: StoredRecords<Value> = { values: [], unreadableCount: 0 };
+      for (const [, json] of await AsyncStorage.multiGet(keys)) {
+        try {
+          if (json !== null) result.values.push(parseRecord(json));
+        } catch {
+          result.unreadableCount++;
+        }
+      }
+      return result;
+    },
+
+    async write(id, value) {
+      const record = recordSchema.parse({
+        formatVersion: FORMAT_VERSION,
+        value,
+      });
+      await AsyncStorage.setItem(prefix + id, JSON.stringify(record));
+    },
+
+    async remove(ids) {
+      await AsyncStorage.multiRemove(ids.map((id) => prefix + id));
+    },
+  };
+}
