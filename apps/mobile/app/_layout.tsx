@@ -7,6 +7,7 @@ import {
 import { StatusBar } from "expo-status-bar";
 import type { ReactNode } from "react";
 import { useReducedMotion } from "react-native-reanimated";
+import { useEntitlementRefresh } from "@/billing/useEntitlementRefresh";
 import { ToastProvider } from "@/components/ui";
 import { useIsAppReady } from "@/lib/useIsAppReady";
 import { useTheme } from "@/theme/ThemeProvider";
@@ -20,6 +21,7 @@ export const unstable_settings = { anchor: "(tabs)" };
 export default function RootLayout(): ReactNode {
   const { colors, isDark } = useTheme();
   const isMotionReduced = useReducedMotion();
+  useEntitlementRefresh();
   if (!useIsAppReady()) return null;
 
   const baseTheme = isDark ? DarkTheme : DefaultTheme;

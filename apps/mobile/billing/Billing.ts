@@ -1,4 +1,6 @@
-export type PlanId = "monthly" | "yearly";
+export const PLAN_IDS = ["monthly", "yearly"] as const;
+
+export type PlanId = (typeof PLAN_IDS)[number];
 
 export interface Plan {
   id: PlanId;
