@@ -1,0 +1,83 @@
+import {
+  coachCues,
+  coachReference,
+  coachSynonyms,
+  coachTopicWords,
+  coachWordRules,
+  hands,
+  type Stroke,
+  splitStems,
+  strokes,
+} from "@ductus/content";
+import { PhraseTable } from "./PhraseTable";
+
+export type TopicClass = "specific" | "related" | "unrelated";
+
+/** The coach's word lists, compiled for matching against stems. */
+export interface Lexicon {
+  stopStems: Set<string>;
+  /** Values are indexes of synonym groups. */
+  synonyms: PhraseTable<number>;
+  topicWords: PhraseTable<TopicClass>;
+  /** Words that are as common in other subjects as in calligraphy. */
+  neutralStems: Set<string>;
+  /** Values are hand ids. */
+  handNames: PhraseTable<string>;
+  /** Values are the ids of the hands that a name or a tool implies. */
+  handCues: PhraseTable<string[]>;
+  strokeNames: PhraseTable<Stroke>;
+  /** Values are fact ids. */
+  factCues: PhraseTable<string>;
+  referenceFiller: Set<string>;
+  complaintCues: PhraseTable<true>;
+  overrideCues: PhraseTable<true>;
+  simileCues: PhraseTable<true>;
+  followUpCues: PhraseTable<true>;
+  retryCues: PhraseTable<true>;
+  thanksCues: PhraseTable<true>;
+}
+
+const TOPIC_CLASSES: TopicClass[] = ["specific", "related", "unrelated"];
+
+export function createLexicon(): Lexicon {
+  const handNames: [string, string][] = [
+    ...hands.map((hand): [string, string] => [hand.name, hand.id]),
+    ...Object.entries(coachCues.handNames).map(
+      ([handId, names]): [string, string] => [names, handId],
+    ),
+  ];
+  return {
+    stopStems: new Set(splitStems(coachWordRules.stopWords)),
+    synonyms: new PhraseTable(
+      coachSynonyms.map((group, index) => [group, index]),
+    ),
+    topicWords: new PhraseTable(
+      TOPIC_CLASSES.map((topicClass) => [
+        Object.values(coachTopicWords[topicClass]).join(", "),
+        topicClass,
+      ]),
+    ),
+    neutralStems: new Set(splitStems(coachTopicWords.neutral)),
+    handNames: new PhraseTable(handNames),
+    handCues: new PhraseTable([
+      ...handNames.map(([names, id]): [string, string[]] => [names, [id]]),
+      ...coachCues.tools.map((tool): [string, string[]] => [
+        tool.phrases,
+        tool.handIds,
+      ]),
+    ]),
+    strokeNames: new PhraseTable(
+      strokes.map((stroke) => [stroke.name, stroke]),
+    ),
+    factCues: new PhraseTable(
+      coachReference.facts.map((fact) => [fact.cues, fact.id]),
+    ),
+    referenceFiller: new Set(splitStems(coachReference.filler)),
+    complaintCues: new PhraseTable([[coachReference.complaintCues, true]]),
+    overrideCues: new PhraseTable([[coachTopicWords.override, true]]),
+    simileCues: new PhraseTable([[coachTopicWords.simile, true]]),
+    followUpCues: new PhraseTable([[coachCues.followUp, true]]),
+    retryCues: new PhraseTable([[coachCues.retry, true]]),
+    thanksCues: new PhraseTable([[coachCues.thanks, true]]),
+  };
+}
