@@ -1,7 +1,7 @@
 const { withGradleProperties } = require("expo/config-plugins");
 const { version } = require("./package.json");
 
-/** Android's default of 6 MB holds about 2,500 full-length notes. */
+/** Android's default of 6 MB holds about 1,500 full-length notes: each fills a 4 KB SQLite page. */
 const ASYNC_STORAGE_SIZE_MB = 200;
 
 function withAsyncStorageSize(config) {
@@ -37,7 +37,9 @@ function createAppConfig(assetDirectory) {
         monochromeImage: `${assetDirectory}/adaptive-icon.png`,
         backgroundColor: "#F5EEDF",
       },
+      // Expo's template and modules declare these for functions that the app never calls.
       blockedPermissions: [
+        "android.permission.ACCESS_WIFI_STATE",
         "android.permission.READ_EXTERNAL_STORAGE",
         "android.permission.WRITE_EXTERNAL_STORAGE",
         "android.permission.SYSTEM_ALERT_WINDOW",

@@ -3,6 +3,7 @@ import { z } from "zod";
 import {
   type Billing,
   FREE_ENTITLEMENT,
+  PLAN_IDS,
   type Plan,
   type PlanId,
   type PurchaseResult,
@@ -19,7 +20,7 @@ const PURCHASE_ID = "latest";
 const purchaseStore = createRecordStore(
   "fake-billing",
   z.object({
-    plan: z.enum(["monthly", "yearly"]),
+    plan: z.enum(PLAN_IDS),
     expiresAt: z.iso.datetime(),
   }),
 );
