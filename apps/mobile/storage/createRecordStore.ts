@@ -3,6 +3,8 @@ import { z } from "zod";
 
 /** Changing a stored shape takes a new version and a migration from each earlier one. */
 const FORMAT_VERSION = 1;
+/** Keys per `multiGet`, whose duplicate check takes time quadratic in the key count. */
+const READ_BATCH_SIZE = 200;
 
 export interface StoredRecords<Value> {
   values: Value[];
@@ -42,11 +44,14 @@ export function createRecordStore<Value>(
         key.startsWith(prefix),
       );
       const result: StoredRecords<Value> = { values: [], unreadableCount: 0 };
-      for (const [, json] of await AsyncStorage.multiGet(keys)) {
-        try {
-          if (json !== null) result.values.push(parseRecord(json));
-        } catch {
-          result.unreadableCount++;
+      for (let start = 0; start < keys.length; start += READ_BATCH_SIZE) {
+        const batchKeys = keys.slice(start, start + READ_BATCH_SIZE);
+        for (const [, json] of await AsyncStorage.multiGet(batchKeys)) {
+          try {
+            if (json !== null) result.values.push(parseRecord(json));
+          } catch {
+            result.unreadableCount++;
+          }
         }
       }
       return result;

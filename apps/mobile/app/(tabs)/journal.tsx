@@ -1,10 +1,1 @@
-import type { ReactNode } from "react";
-import { Screen, TabHeader } from "@/components/layout";
-
-export default function JournalRoute(): ReactNode {
-  return (
-    <Screen>
-      <TabHeader title="Journal" subtitle="" />
-    </Screen>
-  );
-}
+export { JournalScreen as default } from "@/components/features/journal/JournalScreen";

@@ -1,0 +1,25 @@
+import { useWindowDimensions } from "react-native";
+import { spacing } from "@/theme/tokens";
+
+/** The line heights of a card in points: stroke, hand and two lines of the note. */
+const CARD_TEXT_HEIGHT = 22 + 18 + 2 * 21;
+const HEADING_TEXT_HEIGHT = 17;
+/** The `maxFontSizeMultiplier` of the text primitive. */
+const MAX_FONT_SCALE = 2;
+
+export interface NoteRowHeights {
+  headingHeight: number;
+  cardHeight: number;
+}
+
+export const CARD_GAP = spacing.sm;
+
+/** Every card has one height, so that the list can scroll straight to any note. */
+export function useNoteRowHeights(): NoteRowHeights {
+  const { fontScale } = useWindowDimensions();
+  const scale = Math.min(Math.max(fontScale, 1), MAX_FONT_SCALE);
+  return {
+    headingHeight: Math.ceil(HEADING_TEXT_HEIGHT * scale) + 2 * spacing.sm,
+    cardHeight: Math.ceil(CARD_TEXT_HEIGHT * scale) + 2 * spacing.md,
+  };
+}
