@@ -1,0 +1,49 @@
+import { useQuery, useQueryClient } from "@tanstack/react-query";
+import type { ReactNode } from "react";
+import { type Exchange, hasPendingQuestion } from "@/coach/exchange";
+import { clearHistory, historyQuery } from "@/coach/history";
+import { IconTile, ListRow, useToast } from "@/components/ui";
+import { formatCount } from "@/lib/formatCount";
+import { useServices } from "@/services/ServicesContext";
+
+function describeHistory(exchanges: readonly Exchange[]): string {
+  if (hasPendingQuestion(exchanges)) return "Waiting for an answer";
+  if (exchanges.length === 0) return "No questions to clear";
+  return `${formatCount(exchanges.length, "question")} on this device`;
+}
+
+export function ClearCoachHistoryRow(): ReactNode {
+  const { requestConfirmation } = useServices();
+  const queryClient = useQueryClient();
+  const showToast = useToast();
+  const exchanges = useQuery(historyQuery).data?.exchanges;
+
+  const confirmAndClear = async (): Promise<void> => {
+    const isConfirmed = await requestConfirmation({
+      title: "Clear coach history?",
+      message:
+        "Your questions and their answers will be deleted from this device. Today’s question count stays the same.",
+      confirmLabel: "Clear",
+      cancelLabel: "Cancel",
+    });
+    if (!isConfirmed) return;
+    try {
+      await clearHistory(queryClient);
+      showToast({ message: "Coach history cleared" });
+    } catch {
+      showToast({ message: "Coach history could not be cleared. Try again." });
+    }
+  };
+
+  return (
+    <ListRow
+      title="Clear coach history"
+      subtitle={exchanges && describeHistory(exchanges)}
+      leading={<IconTile icon="trash-outline" tone="accent" />}
+      hasChevron={false}
+      // A pending reply would write its question back after the removal.
+      disabled={!exchanges?.length || hasPendingQuestion(exchanges)}
+      onPress={confirmAndClear}
+    />
+  );
+}

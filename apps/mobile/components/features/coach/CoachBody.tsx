@@ -1,0 +1,86 @@
+import type { ReactNode } from "react";
+import { ActivityIndicator, StyleSheet } from "react-native";
+import type { QuestionInput } from "@/coach/exchange";
+import type { Coach } from "@/coach/useCoach";
+import { ScrollContent } from "@/components/layout";
+import { Notice, StateMessage } from "@/components/ui";
+import { formatCount } from "@/lib/formatCount";
+import { useTheme } from "@/theme/ThemeProvider";
+import { EmptyThread } from "./EmptyThread";
+import { Thread } from "./Thread";
+import { UpsellCard } from "./UpsellCard";
+import type { ThreadScroll } from "./useThreadScroll";
+
+interface CoachBodyProps {
+  coach: Coach;
+  scroll: ThreadScroll;
+  attachedStrokeId: string | null;
+  onAsk: (input: QuestionInput) => void;
+}
+
+/** The area between the header and the composer, in its error, loading, empty or thread state. */
+export function CoachBody({
+  coach,
+  scroll,
+  attachedStrokeId,
+  onAsk,
+}: CoachBodyProps): ReactNode {
+  const { colors } = useTheme();
+  if (coach.hasLoadError) {
+    return (
+      <ScrollContent>
+        <StateMessage
+          title="Your questions could not be opened"
+          message="They are still on this device."
+          action={{ label: "Try again", onPress: coach.reload }}
+        />
+      </ScrollContent>
+    );
+  }
+  if (!coach.history) {
+    return (
+      <ActivityIndicator
+        aria-label="Loading"
+        color={colors.textMuted}
+        style={styles.spinner}
+      />
+    );
+  }
+
+  const { exchanges, unreadableCount } = coach.history;
+  const upsellCard = coach.remainingQuestionCount === 0 && (
+    <UpsellCard isSendRefused={coach.isSendRefused} />
+  );
+  const unreadableNotice =
+    unreadableCount > 0 ? (
+      <Notice
+        tone="neutral"
+        message={`${formatCount(unreadableCount, "earlier question")} could not be read.`}
+      />
+    ) : null;
+
+  if (exchanges.length === 0) {
+    return (
+      <ScrollContent>
+        {upsellCard}
+        {unreadableNotice}
+        <EmptyThread
+          hasStroke={attachedStrokeId !== null}
+          onAsk={(text) => onAsk({ text, strokeId: attachedStrokeId })}
+        />
+      </ScrollContent>
+    );
+  }
+  return (
+    <Thread
+      exchanges={exchanges}
+      scroll={scroll}
+      isBusy={coach.isBusy}
+      header={unreadableNotice}
+      footer={upsellCard}
+      onRetry={onAsk}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ spinner: { flex: 1 } });

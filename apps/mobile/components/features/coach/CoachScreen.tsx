@@ -1,0 +1,63 @@
+import type { ReactNode } from "react";
+import { Keyboard, StyleSheet } from "react-native";
+import { KeyboardAvoidingView } from "react-native-keyboard-controller";
+import type { QuestionInput } from "@/coach/exchange";
+import { FREE_DAILY_QUESTION_COUNT } from "@/coach/usage";
+import { type Coach, type SendResult, useCoach } from "@/coach/useCoach";
+import { type DraftPrefill, useDraft } from "@/coach/useDraft";
+import { Screen, TabHeader } from "@/components/layout";
+import { CoachBody } from "./CoachBody";
+import { Composer } from "./Composer";
+import { useReplyAnnouncement } from "./useReplyAnnouncement";
+import { useThreadScroll } from "./useThreadScroll";
+
+interface CoachScreenProps {
+  prefill: DraftPrefill;
+  onPrefillApplied: () => void;
+}
+
+function getSubtitle({ history, remainingQuestionCount }: Coach): string {
+  return history && remainingQuestionCount !== null
+    ? `${remainingQuestionCount} of ${FREE_DAILY_QUESTION_COUNT} questions left today`
+    : "Ask why a stroke goes wrong";
+}
+
+export function CoachScreen({
+  prefill,
+  onPrefillApplied,
+}: CoachScreenProps): ReactNode {
+  const coach = useCoach();
+  const draft = useDraft(prefill, onPrefillApplied);
+  const scroll = useThreadScroll();
+  useReplyAnnouncement(coach.history?.exchanges.at(-1));
+  const strokeId = draft.stroke?.id ?? null;
+
+  const askQuestion = (input: QuestionInput): SendResult => {
+    // iOS commits a pending autocorrection on blur, so the field is cleared first.
+    requestAnimationFrame(Keyboard.dismiss);
+    scroll.scrollToEnd();
+    return coach.ask(input);
+  };
+  const sendDraft = (): void => {
+    if (askQuestion({ text: draft.text, strokeId }) === "accepted")
+      draft.setText("");
+  };
+
+  return (
+    <Screen>
+      {/* As a direct child of Screen, its frame is in window coordinates and ends at the tab bar, so the padding excludes the bar's height. */}
+      <KeyboardAvoidingView behavior="padding" style={styles.content}>
+        <TabHeader title="Coach" subtitle={getSubtitle(coach)} />
+        <CoachBody
+          coach={coach}
+          scroll={scroll}
+          attachedStrokeId={strokeId}
+          onAsk={askQuestion}
+        />
+        <Composer draft={draft} isBusy={coach.isBusy} onSend={sendDraft} />
+      </KeyboardAvoidingView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ content: { flex: 1 } });
