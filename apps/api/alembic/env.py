@@ -2,7 +2,8 @@ from alembic import context
 from sqlalchemy import Connection
 
 from app.config import Settings
-from app.db import Base, create_database_engine
+from app.db import create_database_engine
+from app.models.knowledge import Base
 
 
 def run_migrations(connection: Connection) -> None:

@@ -1,17 +1,12 @@
 from alembic import command
 from alembic.config import Config
 from sqlalchemy import URL, Engine, create_engine
-from sqlalchemy.orm import DeclarativeBase
 
 from app.config import API_DIRECTORY
 
 # Well under the app's 20 s timeout, so that an outage is reported as a 503.
 CONNECT_TIMEOUT_SECONDS = 3
 POOL_SIZE = 20
-
-
-class Base(DeclarativeBase):
-    pass
 
 
 def create_database_engine(database_url: str | URL) -> Engine:

@@ -3,10 +3,10 @@ from collections.abc import Iterator
 import pytest
 from fastapi.testclient import TestClient
 
+from app.commands.prepare_database import prepare_database
 from app.config import Settings
 from app.main import create_app
 from dev.databases import create_temporary_database
-from dev.serve import prepare_database
 
 
 @pytest.fixture(scope="session")

@@ -1,7 +1,7 @@
 from fastapi import APIRouter
 from sqlalchemy import text
 
-from app.dependencies.db import EngineDep
+from app.dependencies.resources import ResourcesDep
 from app.schemas.errors import ErrorResponse
 from app.schemas.health import HealthResponse
 
@@ -11,7 +11,7 @@ router = APIRouter(tags=["health"])
 @router.get(
     "/health", operation_id="getHealth", responses={503: {"model": ErrorResponse}}
 )
-def get_health(engine: EngineDep) -> HealthResponse:
-    with engine.connect() as connection:
+def get_health(resources: ResourcesDep) -> HealthResponse:
+    with resources.engine.connect() as connection:
         connection.execute(text("SELECT 1"))
     return HealthResponse(status="ok")

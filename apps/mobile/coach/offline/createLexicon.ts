@@ -66,8 +66,12 @@ export function createLexicon(): Lexicon {
         tool.handIds,
       ]),
     ]),
+    // The end of an id is a short name: "kashida" for "Naskh kashida".
     strokeNames: new PhraseTable(
-      strokes.map((stroke) => [stroke.name, stroke]),
+      strokes.map((stroke) => [
+        `${stroke.name}, ${stroke.id.slice(stroke.handId.length)}`,
+        stroke,
+      ]),
     ),
     factCues: new PhraseTable(
       coachReference.facts.map((fact) => [fact.cues, fact.id]),

@@ -19,8 +19,8 @@ const OVERVIEW_FACT_ID = coachReference.facts[0].id;
 
 /** Returns undefined unless the question consists only of names, fact cues and filler. */
 function findMentions(stems: string[], lexicon: Lexicon): Mentions | undefined {
-  const withoutHands = lexicon.handNames.removeMatches(stems);
-  const withoutNames = lexicon.strokeNames.removeMatches(withoutHands);
+  const withoutStrokes = lexicon.strokeNames.removeMatches(stems);
+  const withoutNames = lexicon.handNames.removeMatches(withoutStrokes);
   const hasOtherWords = lexicon.factCues
     .removeMatches(withoutNames)
     .some(
@@ -30,7 +30,7 @@ function findMentions(stems: string[], lexicon: Lexicon): Mentions | undefined {
   if (hasOtherWords || lexicon.complaintCues.hasMatch(stems)) return undefined;
   return {
     handIds: lexicon.handNames.findValues(stems),
-    strokes: lexicon.strokeNames.findValues(withoutHands),
+    strokes: lexicon.strokeNames.findValues(stems),
     factIds: lexicon.factCues.findValues(withoutNames),
   };
 }
