@@ -1,8 +1,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { z } from "zod";
+import type { z } from "zod";
+import { createRecordCodec } from "./createRecordCodec";
 
-/** Changing a stored shape takes a new version and a migration from each earlier one. */
-const FORMAT_VERSION = 1;
 /** Keys per `multiGet`, whose duplicate check takes time quadratic in the key count. */
 const READ_BATCH_SIZE = 200;
 
@@ -26,17 +25,12 @@ export function createRecordStore<Value>(
   valueSchema: z.ZodType<Value>,
 ): RecordStore<Value> {
   const prefix = `ductus/${name}/`;
-  const recordSchema = z.object({
-    formatVersion: z.literal(FORMAT_VERSION),
-    value: valueSchema,
-  });
-  const parseRecord = (json: string): Value =>
-    recordSchema.parse(JSON.parse(json)).value;
+  const codec = createRecordCodec(valueSchema);
 
   return {
     async read(id) {
       const json = await AsyncStorage.getItem(prefix + id);
-      return json === null ? null : parseRecord(json);
+      return json === null ? null : codec.parse(json);
     },
 
     async readAll() {
@@ -48,7 +42,7 @@ export function createRecordStore<Value>(
         const batchKeys = keys.slice(start, start + READ_BATCH_SIZE);
         for (const [, json] of await AsyncStorage.multiGet(batchKeys)) {
           try {
-            if (json !== null) result.values.push(parseRecord(json));
+            if (json !== null) result.values.push(codec.parse(json));
           } catch {
             result.unreadableCount++;
           }
@@ -58,11 +52,7 @@ export function createRecordStore<Value>(
     },
 
     async write(id, value) {
-      const record = recordSchema.parse({
-        formatVersion: FORMAT_VERSION,
-        value,
-      });
-      await AsyncStorage.setItem(prefix + id, JSON.stringify(record));
+      await AsyncStorage.setItem(prefix + id, codec.serialize(value));
     },
 
     async remove(ids) {

@@ -1,4 +1,3 @@
-import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { InkThumbnail } from "@/components/features/ink/InkThumbnail";
@@ -13,10 +12,16 @@ const THUMBNAIL_SIZE = 62;
 interface NoteCardProps {
   note: JournalNote;
   height: number;
+  onOpen: () => void;
   onDelete: () => void;
 }
 
-export function NoteCard({ note, height, onDelete }: NoteCardProps): ReactNode {
+export function NoteCard({
+  note,
+  height,
+  onOpen,
+  onDelete,
+}: NoteCardProps): ReactNode {
   const strokeName = getStrokeName(note.strokeId);
   const handName = getHandName(note.handId);
   const ratingLabel = note.rating && `rated ${note.rating} of ${MAX_RATING}`;
@@ -31,9 +36,7 @@ export function NoteCard({ note, height, onDelete }: NoteCardProps): ReactNode {
         onAccessibilityAction={({ nativeEvent }) => {
           if (nativeEvent.actionName === "delete") onDelete();
         }}
-        onPress={() =>
-          router.navigate({ pathname: "/note", params: { noteId: note.id } })
-        }
+        onPress={onOpen}
         style={styles.row}
       >
         <View style={styles.thumbnail}>

@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import { type ReactNode, useDeferredValue, useMemo } from "react";
+import { type ReactNode, useDeferredValue, useMemo, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { InkVignette } from "@/components/features/ink/InkVignette";
 import { ScrollContent } from "@/components/layout";
@@ -13,6 +13,7 @@ import {
 import type { Journal } from "@/journal/Journal";
 import { spacing } from "@/theme/tokens";
 import { FilterBar } from "./FilterBar";
+import { type FilterKind, FilterSheets } from "./FilterSheets";
 import { NoMatchesState } from "./NoMatchesState";
 import { NoteList } from "./NoteList";
 
@@ -27,6 +28,7 @@ export function NotesView({
   filter,
   onFilterChange,
 }: NotesViewProps): ReactNode {
+  const [openKind, setOpenKind] = useState<FilterKind | null>(null);
   // Typing is rendered first, and the rows that it changes after.
   const deferredFilter = useDeferredValue(filter);
   const matchingNotes = useMemo(
@@ -55,21 +57,34 @@ export function NotesView({
     );
   }
   return (
-    <NoteList
-      notes={matchingNotes}
-      header={
-        <View style={styles.header}>
-          {unreadableNotice}
-          <FilterBar notes={notes} filter={filter} onChange={onFilterChange} />
-        </View>
-      }
-      emptyState={
-        <NoMatchesState
-          filter={deferredFilter}
-          onClear={() => onFilterChange(EMPTY_FILTER)}
-        />
-      }
-    />
+    <>
+      <NoteList
+        notes={matchingNotes}
+        header={
+          <View style={styles.header}>
+            {unreadableNotice}
+            <FilterBar
+              filter={filter}
+              onQueryChange={(query) => onFilterChange({ ...filter, query })}
+              onOpenFilter={setOpenKind}
+            />
+          </View>
+        }
+        emptyState={
+          <NoMatchesState
+            filter={deferredFilter}
+            onClear={() => onFilterChange(EMPTY_FILTER)}
+          />
+        }
+      />
+      <FilterSheets
+        notes={notes}
+        filter={filter}
+        openKind={openKind}
+        onChange={onFilterChange}
+        onClose={() => setOpenKind(null)}
+      />
+    </>
   );
 }
 

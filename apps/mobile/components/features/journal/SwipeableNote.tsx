@@ -1,3 +1,4 @@
+import { router } from "expo-router";
 import { memo, type ReactNode, useRef } from "react";
 import { StyleSheet, View } from "react-native";
 import Swipeable, {
@@ -41,7 +42,13 @@ export const SwipeableNote = memo(function SwipeableNote({
   height,
 }: SwipeableNoteProps): ReactNode {
   const swipeableRef = useRef<SwipeableMethods>(null);
+  const isSwiping = useRef(false);
   const deleteNote = useDeleteNote();
+  const handleOpen = (): void => {
+    // The release that ends a mouse drag also counts as a press.
+    if (isSwiping.current) return;
+    router.navigate({ pathname: "/note", params: { noteId: note.id } });
+  };
   const handleDelete = async (): Promise<void> => {
     if (!(await deleteNote(note))) swipeableRef.current?.close();
   };
@@ -52,10 +59,21 @@ export const SwipeableNote = memo(function SwipeableNote({
       overshootRight={false}
       animationOptions={SLIDE_SPRING}
       renderRightActions={() => <DeleteBackdrop />}
+      onSwipeableOpenStartDrag={() => {
+        isSwiping.current = true;
+      }}
+      onSwipeableClose={() => {
+        isSwiping.current = false;
+      }}
       onSwipeableOpen={handleDelete}
       containerStyle={styles.container}
     >
-      <NoteCard note={note} height={height} onDelete={handleDelete} />
+      <NoteCard
+        note={note}
+        height={height}
+        onOpen={handleOpen}
+        onDelete={handleDelete}
+      />
     </Swipeable>
   );
 });

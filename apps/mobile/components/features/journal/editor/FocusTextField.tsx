@@ -53,5 +53,10 @@ export function FocusTextField({
 
 const styles = StyleSheet.create({
   // The maximum keeps the counter near the caret; longer text scrolls inside the field.
-  input: { minHeight: 140, maxHeight: 240, textAlignVertical: "top" },
+  input: {
+    minHeight: 140,
+    maxHeight: 240,
+    lineHeight: 24,
+    textAlignVertical: "top",
+  },
 });

@@ -55,7 +55,7 @@ export function StrokeField({
         ) : (
           <ListRow
             title="Choose a stroke"
-            subtitle="Every note is about one stroke"
+            subtitle="Required"
             leading={<IconTile icon="brush-outline" tone="accent" />}
             onPress={openPicker}
           />
