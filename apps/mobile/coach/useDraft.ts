@@ -1,12 +1,7 @@
 import { findStroke, type Stroke } from "@ductus/content";
 import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { mergePrefill } from "./draft";
-
-/** What a link to the Coach tab carries. */
-export interface DraftPrefill {
-  strokeId?: string;
-  question?: string;
-}
+import type { DraftPrefill } from "./useDraftPrefill";
 
 export interface Draft {
   text: string;
@@ -15,11 +10,8 @@ export interface Draft {
   detachStroke(): void;
 }
 
-/** Holds the unsent question. `onPrefillApplied` must clear `prefill`, so that the same link applies again. */
-export function useDraft(
-  { strokeId, question }: DraftPrefill,
-  onPrefillApplied: () => void,
-): Draft {
+/** Holds the unsent question and its attached stroke. */
+export function useDraft({ strokeId, question }: DraftPrefill): Draft {
   const [text, setText] = useState("");
   const [stroke, setStroke] = useState<Stroke | null>(null);
   const previousPrefill = useRef("");
@@ -30,7 +22,6 @@ export function useDraft(
       setText(mergePrefill(text, prefill.question, previousPrefill.current));
       previousPrefill.current = prefill.question;
     }
-    onPrefillApplied();
   });
   useEffect(() => {
     if (strokeId || question) applyPrefill({ strokeId, question });

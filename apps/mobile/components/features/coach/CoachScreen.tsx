@@ -4,17 +4,13 @@ import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import type { QuestionInput } from "@/coach/exchange";
 import { FREE_DAILY_QUESTION_COUNT } from "@/coach/usage";
 import { type Coach, type SendResult, useCoach } from "@/coach/useCoach";
-import { type DraftPrefill, useDraft } from "@/coach/useDraft";
+import { useDraft } from "@/coach/useDraft";
+import type { DraftPrefill } from "@/coach/useDraftPrefill";
 import { Screen, TabHeader } from "@/components/layout";
 import { CoachBody } from "./CoachBody";
 import { Composer } from "./Composer";
 import { useReplyAnnouncement } from "./useReplyAnnouncement";
 import { useThreadScroll } from "./useThreadScroll";
-
-interface CoachScreenProps {
-  prefill: DraftPrefill;
-  onPrefillApplied: () => void;
-}
 
 function getSubtitle({ history, remainingQuestionCount }: Coach): string {
   return history && remainingQuestionCount !== null
@@ -22,12 +18,9 @@ function getSubtitle({ history, remainingQuestionCount }: Coach): string {
     : "Ask why a stroke goes wrong";
 }
 
-export function CoachScreen({
-  prefill,
-  onPrefillApplied,
-}: CoachScreenProps): ReactNode {
+export function CoachScreen({ prefill }: { prefill: DraftPrefill }): ReactNode {
   const coach = useCoach();
-  const draft = useDraft(prefill, onPrefillApplied);
+  const draft = useDraft(prefill);
   const scroll = useThreadScroll();
   useReplyAnnouncement(coach.history?.exchanges.at(-1));
   const strokeId = draft.stroke?.id ?? null;
