@@ -1,12 +1,13 @@
 import type { Point } from "../geometry/point";
 import { clamp } from "../geometry/scalar";
 import type { GuideGeometry } from "../guide/types";
-import { interpolateSegment } from "../ink/interpolateSegment";
 import type { PointerSample } from "../types";
+import { buildAttemptLine } from "./path/buildAttemptLine";
 import { buildCenterline, type Centerline } from "./path/buildCenterline";
 import { comparePaths, type PathComparison } from "./path/comparePaths";
 import {
   getCentroidOffset,
+  getLength,
   resamplePoints,
   shiftPoints,
 } from "./path/polyline";
@@ -15,8 +16,9 @@ import type { AttemptInput } from "./types";
 /** An attempt laid over its guide: what every metric reads. */
 export interface Comparison extends PathComparison {
   guide: GuideGeometry;
-  /** The input samples, with sparse ones filled in as the ink draws them. */
-  samples: PointerSample[];
+  samples: readonly PointerSample[];
+  /** The guide at the spacing of a steady trace, so that both are smoothed alike. */
+  guideSamples: Point[];
   guideLine: Centerline;
   attemptLine: Centerline;
   /** Evenly spaced points of equal count. `guidePath` is shifted by `guideOffsetX`. */
@@ -27,35 +29,20 @@ export interface Comparison extends PathComparison {
   isPositionFree: boolean;
 }
 
-const PATH_STEP_PT = 6;
+const GUIDE_SAMPLE_STEP_PT = 2.5;
+export const PATH_STEP_PT = 6;
 /** The upper limit bounds the time, which grows with the square of the count. */
-const PATH_POINT_COUNT = { min: 16, max: 80 };
-
-function fillSparseSamples(samples: readonly PointerSample[]): PointerSample[] {
-  const filled = [samples[0]];
-  for (let index = 1; index < samples.length; index++) {
-    const from = samples[index - 1];
-    const to = samples[index];
-    const positions = interpolateSegment(
-      samples[index - 2] ?? from,
-      from,
-      to,
-      samples[index + 1] ?? to,
-    );
-    for (const { x, y } of positions.slice(0, -1)) {
-      filled.push({ x, y, t: to.t, pressure: null });
-    }
-    filled.push(to);
-  }
-  return filled;
-}
+const PATH_POINT_COUNT = { min: 16, max: 64 };
 
 /** `input.samples` must be finite and not empty. */
 export function compareAttempt(input: AttemptInput): Comparison {
-  const { guide, isFromMemory = false } = input;
-  const samples = fillSparseSamples(input.samples);
-  const guideLine = buildCenterline(guide.points);
-  const attemptLine = buildCenterline(samples);
+  const { guide, samples, isFromMemory = false } = input;
+  const guideSamples = resamplePoints(
+    guide.points,
+    Math.ceil(getLength(guide.points) / GUIDE_SAMPLE_STEP_PT) + 2,
+  );
+  const guideLine = buildCenterline(guideSamples);
+  const attemptLine = buildAttemptLine(samples);
   const pointCount = clamp(
     Math.round(guideLine.length / PATH_STEP_PT),
     PATH_POINT_COUNT.min,
@@ -71,6 +58,7 @@ export function compareAttempt(input: AttemptInput): Comparison {
     ...comparePaths(guidePath, attemptPath),
     guide,
     samples,
+    guideSamples,
     guideLine,
     attemptLine,
     guidePath,

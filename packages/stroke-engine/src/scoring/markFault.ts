@@ -10,20 +10,16 @@ export function markFault(
   { samples, attemptLine }: Comparison,
   { fraction, ...finding }: Finding,
 ): Fault {
-  const points = samples.map(({ x, y }, index) => ({
-    point: { x, y },
-    distance:
-      Math.abs(attemptLine.fractions[index] - fraction) * attemptLine.length,
-  }));
-  const nearest = findMinimum(points, ({ distance }) => distance);
-  return {
-    ...finding,
-    position: nearest.point,
-    span: points
-      .filter(
-        ({ distance }) =>
-          distance <= Math.max(SPAN_RADIUS_PT, nearest.distance),
-      )
-      .map(({ point }) => point),
-  };
+  const { fractions, length } = attemptLine;
+  const nearestFraction = findMinimum(fractions, (candidate) =>
+    Math.abs(candidate - fraction),
+  );
+  const { x, y } = samples[fractions.indexOf(nearestFraction)];
+  const span = samples
+    .filter(
+      (_, index) =>
+        Math.abs(fractions[index] - nearestFraction) * length <= SPAN_RADIUS_PT,
+    )
+    .map((sample) => ({ x: sample.x, y: sample.y }));
+  return { ...finding, position: { x, y }, span };
 }

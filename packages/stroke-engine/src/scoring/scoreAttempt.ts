@@ -1,4 +1,5 @@
 import type { Point } from "../geometry/point";
+import { getShear } from "../guide/sampleGuide";
 import { type Comparison, compareAttempt } from "./compareAttempt";
 import {
   isGuideMatch,
@@ -8,7 +9,8 @@ import {
 import {
   getCentroidOffset,
   getExtent,
-  isFinitePoint,
+  isValidPoint,
+  shearPoints,
   shiftPoints,
 } from "./path/polyline";
 import { isDotGuide, measureDotOffset, scoreDot } from "./scoreDot";
@@ -22,11 +24,19 @@ const MAX_TAP_OFFSET_PT = 32;
 /** An attempt within this share of the tolerance is the stroke, even if a small guide makes its outline differ. */
 const CLOSE_TRACE_RATIO = 0.6;
 
-/** Position is scored separately, so a misplaced stroke still matches. */
-function isShapeMatch(guidePath: Point[], attemptPath: Point[]): boolean {
+/** Position is scored separately. A slant makes all strokes more alike, so they are matched upright. */
+function isShapeMatch(
+  { guide, guidePath }: Comparison,
+  attemptPath: Point[],
+): boolean {
+  const shear = -getShear(guide.hand.slantDeg);
+  const centeredPath = shiftPoints(
+    attemptPath,
+    getCentroidOffset(attemptPath, guidePath),
+  );
   return isGuideMatch(
-    guidePath,
-    shiftPoints(attemptPath, getCentroidOffset(attemptPath, guidePath)),
+    shearPoints(guidePath, shear),
+    shearPoints(centeredPath, shear),
   );
 }
 
@@ -37,12 +47,12 @@ export function scoreComparison(
 ): AttemptResult {
   const { guidePath, attemptPath, error } = comparison;
   const tolerance = getShapeTolerance(input);
-  const isMatch = isShapeMatch(guidePath, attemptPath);
+  const isMatch = isShapeMatch(comparison, attemptPath);
   if (isMatch && getExtent(guidePath) <= MAX_DOT_EXTENT_PT) {
     return scoreDot(comparison, tolerance);
   }
   if (isMatch) return scoreMatch(input, comparison, tolerance);
-  if (isShapeMatch(guidePath, [...attemptPath].reverse())) {
+  if (isShapeMatch(comparison, [...attemptPath].reverse())) {
     return scoreReversed(comparison, tolerance);
   }
   return error <= tolerance * CLOSE_TRACE_RATIO
@@ -52,15 +62,15 @@ export function scoreComparison(
 
 /** Scores one pointer-down to pointer-up against `guide`. Returns null for a stray tap. */
 export function scoreAttempt(input: AttemptInput): AttemptResult | null {
-  const samples = input.samples.filter(isFinitePoint);
+  const samples = input.samples.filter(isValidPoint);
   if (samples.length === 0) return null;
-  const finiteInput = { ...input, samples };
-  const comparison = compareAttempt(finiteInput);
+  const validInput = { ...input, samples };
+  const comparison = compareAttempt(validInput);
   const isStrayTap =
     getExtent(samples) <= MAX_TAP_EXTENT_PT &&
     !(
       isDotGuide(input.guide) &&
       measureDotOffset(comparison) <= MAX_TAP_OFFSET_PT
     );
-  return isStrayTap ? null : scoreComparison(finiteInput, comparison);
+  return isStrayTap ? null : scoreComparison(validInput, comparison);
 }

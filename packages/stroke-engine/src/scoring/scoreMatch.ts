@@ -13,6 +13,8 @@ export const MIN_FAULTLESS_SCORE = 90;
 const MIN_FAULTLESS_METRIC_SCORE = 85;
 /** A named fault must account for this share of the distance from the guide. */
 const MIN_EXPLAINED_SHARE = 0.25;
+/** Under this, an attempt that no fault explains is a similar stroke, such as an oval for an underturn. */
+const MIN_RECOGNIZED_SHAPE_SCORE = 15;
 
 function findShapeFault(
   comparison: Comparison,
@@ -21,13 +23,16 @@ function findShapeFault(
 ): Finding {
   const { finding, explainedShare } = diagnoseShape(comparison, slant);
   if (explainedShare >= MIN_EXPLAINED_SHARE) return finding;
-  if (slant && slant.score < shapeScore) return slant.finding;
   const { gaps, guide } = comparison;
   const peakIndex = findPeakIndex(gaps);
+  const fraction = peakIndex / (gaps.length - 1);
+  if (shapeScore < MIN_RECOGNIZED_SHAPE_SCORE)
+    return { code: "shapeMismatch", amount: 0, fraction };
+  if (slant && slant.score < shapeScore) return slant.finding;
   return {
     code: "shapeDeviation",
     amount: gaps[peakIndex] / guide.transform.unitSize,
-    fraction: peakIndex / (gaps.length - 1),
+    fraction,
   };
 }
 
@@ -48,7 +53,7 @@ export function scoreMatch(
   const shapeScore = scoreError(comparison.error, tolerance);
   const slant = scoreSlant(comparison);
   const pressure = scorePressure(comparison, input.sensitivity);
-  const smoothness = scoreSmoothness(comparison, input.samples.length);
+  const smoothness = scoreSmoothness(comparison);
   const score = Math.round(
     combineScores(
       shapeScore,

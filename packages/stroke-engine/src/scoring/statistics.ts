@@ -17,8 +17,16 @@ export function findMinimum<Item>(
   items: readonly Item[],
   getCost: (item: Item) => number,
 ): Item {
-  const costs = items.map(getCost);
-  return items[costs.indexOf(costs.reduce((low, cost) => Math.min(low, cost)))];
+  let best = items[0];
+  let lowestCost = Infinity;
+  for (const item of items) {
+    const cost = getCost(item);
+    if (cost < lowestCost) {
+      best = item;
+      lowestCost = cost;
+    }
+  }
+  return best;
 }
 
 export function findPeakIndex(values: readonly number[]): number {

@@ -1,6 +1,6 @@
 import type { GuideGeometry } from "../../guide/types";
 import { compareAttempt } from "../compareAttempt";
-import { isFinitePoint } from "../path/polyline";
+import { isValidPoint } from "../path/polyline";
 import { scoreAttempt, scoreComparison } from "../scoreAttempt";
 import { findMinimum } from "../statistics";
 import type { AttemptResult, LetterStrokeInput } from "../types";
@@ -33,7 +33,7 @@ export function scoreLetterStroke(
   if (!singleResult) return null;
   if (guides.length === 1) return [singleResult];
 
-  const samples = input.samples.filter(isFinitePoint);
+  const samples = input.samples.filter(isValidPoint);
   const { covered, comparison } = findMinimum(
     guides.map((_, lastIndex) => {
       const covered = guides.slice(0, lastIndex + 1);

@@ -4,7 +4,7 @@ import {
   getDotProduct,
   type Point,
 } from "../../geometry/point";
-import { getCenter, getExtent, isFinitePoint } from "../path/polyline";
+import { getCenter, getExtent, isValidPoint } from "../path/polyline";
 import { measureShapeDistance } from "./measureShapeDistance";
 
 /** A smaller stroke has no outline that a finger can reproduce. */
@@ -19,6 +19,8 @@ const MAX_SHAPE_DISTANCE = 2 * Math.sin((MAX_ROTATION_DEG * Math.PI) / 360);
 const MAX_SIZE_RATIO = 2;
 /** The distance between the centers, over the guide's extent. */
 const MAX_OFFSET_RATIO = 0.5;
+/** A fingertip hides this much of a small guide, which widens both limits. */
+const FINGERTIP_WIDTH_PT = 44;
 
 function getChordDirection(points: readonly Point[]): Point {
   return getDirection(points[0], points[points.length - 1]);
@@ -29,15 +31,15 @@ export function isGuideMatch(
   guidePoints: readonly Point[],
   attemptPoints: readonly Point[],
 ): boolean {
-  const guide = guidePoints.filter(isFinitePoint);
-  const attempt = attemptPoints.filter(isFinitePoint);
+  const guide = guidePoints.filter(isValidPoint);
+  const attempt = attemptPoints.filter(isValidPoint);
   if (guide.length === 0 || attempt.length === 0) return false;
 
   const guideExtent = getExtent(guide);
   const attemptExtent = getExtent(attempt);
   const offset = getDistance(getCenter(guide), getCenter(attempt));
   if (
-    offset > Math.max(guideExtent * MAX_OFFSET_RATIO, MAX_DOT_EXTENT_PT) ||
+    offset > Math.max(guideExtent * MAX_OFFSET_RATIO, FINGERTIP_WIDTH_PT / 2) ||
     attemptExtent > Math.max(guideExtent, MAX_DOT_EXTENT_PT) * MAX_SIZE_RATIO
   ) {
     return false;
@@ -48,8 +50,17 @@ export function isGuideMatch(
       getDotProduct(getChordDirection(guide), getChordDirection(attempt)) >= 0
     );
   }
+  const minExtent = Math.min(
+    guideExtent / MAX_SIZE_RATIO,
+    guideExtent - FINGERTIP_WIDTH_PT,
+  );
+  if (attemptExtent < minExtent) return false;
+
+  const distance = measureShapeDistance(guide, attempt);
+  if (distance > MAX_SHAPE_DISTANCE) return false;
+  // A narrow loop loosely matches its own reverse, so the nearer direction decides.
   return (
-    attemptExtent * MAX_SIZE_RATIO >= guideExtent &&
-    measureShapeDistance(guide, attempt) <= MAX_SHAPE_DISTANCE
+    distance <= MAX_SHAPE_DISTANCE / 2 ||
+    distance <= measureShapeDistance(guide, [...attempt].reverse())
   );
 }

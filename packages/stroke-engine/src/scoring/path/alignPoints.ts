@@ -21,17 +21,20 @@ export function alignPoints(
   for (let row = 1; row <= count; row++) {
     const { x, y } = first[row - 1];
     const lastColumn = Math.min(row + band, count);
-    for (let column = Math.max(row - band, 1); column <= lastColumn; column++) {
-      const cell = row * stride + column;
-      const point = second[column - 1];
+    const firstColumn = Math.max(row - band, 1);
+    let cell = row * stride + firstColumn;
+    let diagonal = costs[cell - stride - 1];
+    let cost = Infinity;
+    for (let index = firstColumn - 1; index < lastColumn; index++) {
+      const point = second[index];
       const deltaX = point.x - x;
       const deltaY = point.y - y;
       const above = costs[cell - stride];
-      const left = costs[cell - 1];
-      let lowest = costs[cell - stride - 1];
-      if (above < lowest) lowest = above;
-      if (left < lowest) lowest = left;
-      costs[cell] = lowest + deltaX * deltaX + deltaY * deltaY;
+      if (above < cost) cost = above;
+      if (diagonal < cost) cost = diagonal;
+      cost += deltaX * deltaX + deltaY * deltaY;
+      costs[cell++] = cost;
+      diagonal = above;
     }
   }
 

@@ -12,7 +12,7 @@ export interface PathComparison {
 }
 
 /** Lets an attempt lack or add this share of the path and still pair correctly. */
-const MAX_DRIFT = 0.3;
+const DEFAULT_MAX_DRIFT = 0.25;
 
 function getSquaredSegmentDistance(
   point: Point,
@@ -53,8 +53,9 @@ function getLocalDistance(
 export function comparePaths(
   guide: readonly Point[],
   attempt: readonly Point[],
+  maxDrift = DEFAULT_MAX_DRIFT,
 ): PathComparison {
-  const pairs = alignPoints(guide, attempt, MAX_DRIFT);
+  const pairs = alignPoints(guide, attempt, maxDrift);
   const guideGaps = guide.map(() => 0);
   const gaps = attempt.map(() => 0);
   for (const pair of pairs) {

@@ -6,8 +6,11 @@ import {
   type Point,
 } from "../../geometry/point";
 
-export function isFinitePoint({ x, y }: Point): boolean {
-  return Number.isFinite(x) && Number.isFinite(y);
+/** Coordinates beyond this are corrupt, and their squares could overflow. */
+const MAX_COORDINATE_PT = 1e6;
+
+export function isValidPoint({ x, y }: Point): boolean {
+  return Math.abs(x) < MAX_COORDINATE_PT && Math.abs(y) < MAX_COORDINATE_PT;
 }
 
 export function getLength(points: readonly Point[]): number {
@@ -55,6 +58,11 @@ export function getTangents(points: readonly Point[]): Point[] {
 
 export function shiftPoints(points: readonly Point[], offset: Point): Point[] {
   return points.map(({ x, y }) => ({ x: x + offset.x, y: y + offset.y }));
+}
+
+/** Leans `points` to the right by `shear` per point of height. */
+export function shearPoints(points: readonly Point[], shear: number): Point[] {
+  return points.map(({ x, y }) => ({ x: x - y * shear, y }));
 }
 
 /** Returns `count` evenly spaced points between two fractions of the length. */

@@ -23,10 +23,8 @@ interface PressureModel {
   pressures: number[];
 }
 
-/** A shade that is further out of step is a heavy upstroke, not a timing fault. */
-const MAX_TIMING_ERROR_UNITS = 0.6;
-/** Bounds the number of models for a short guide. */
-const MIN_TIMING_STEP_UNITS = 0.05;
+/** A shade that is further out of step than both limits is a heavy upstroke, not a timing fault. */
+const MAX_TIMING_ERROR = { units: 0.6, lengthShare: 0.2 };
 /** A model that accounts for less of the error leaves it as uneven pressure. */
 const MIN_EXPLAINED_SHARE = 0.3;
 
@@ -37,17 +35,19 @@ function proposeTimingFaults({
   stepUnits,
 }: PressureEvidence): PressureModel[] {
   const models: PressureModel[] = [];
-  const stride = Math.ceil(MIN_TIMING_STEP_UNITS / stepUnits);
+  const maxShift = Math.min(
+    Math.max(
+      MAX_TIMING_ERROR.units / stepUnits,
+      MAX_TIMING_ERROR.lengthShare * profile.length,
+    ),
+    profile.length,
+  );
   for (const [code, sign] of [
     ["latePressureRelease", -1],
     ["earlyPressureOnset", 1],
   ] as const) {
     let pressures = pairs.map((pair) => profile[pair.guideIndex]);
-    for (
-      let shift = stride;
-      shift * stepUnits <= MAX_TIMING_ERROR_UNITS;
-      shift += stride
-    ) {
+    for (let shift = 1; shift <= maxShift; shift++) {
       pressures = pressures.map((pressure, index) =>
         Math.max(
           pressure,

@@ -1,9 +1,10 @@
+import { clamp } from "../../geometry/scalar";
 import { getQuantile } from "../statistics";
 
 /** Quantiles that bound a range without its spikes. */
 const RANGE_RANKS = { low: 0.05, high: 0.95 };
-/** An exemplar whose pressure varies less than this is of even weight. */
-const MIN_CONTRAST = 0.25;
+/** An exemplar whose pressure stays under this has no shade. */
+const MIN_SHADE_PRESSURE = 0.25;
 /** A hairline takes at most this share of the pressure of a full shade. */
 const MAX_HAIRLINE_SHARE = 0.5;
 /** After the sensitivity curve, more than this is heavy for any writer. */
@@ -16,7 +17,7 @@ export function normalizePressures(
   pressureExponent: number,
 ): number[] {
   const expectedHigh = getQuantile(expected, RANGE_RANKS.high);
-  if (expectedHigh < MIN_CONTRAST) {
+  if (expectedHigh < MIN_SHADE_PRESSURE) {
     // A stroke with no shade does not reveal the writer's range.
     return pressures.map(
       (pressure, index) =>
@@ -29,10 +30,12 @@ export function normalizePressures(
   const contrast = expectedHigh - getQuantile(expected, RANGE_RANKS.low);
   const high = getQuantile(pressures, RANGE_RANKS.high);
   const range = high - getQuantile(pressures, RANGE_RANKS.low);
-  const gain =
-    contrast < MIN_CONTRAST
-      ? high
-      : Math.max(range / contrast, high * (1 - MAX_HAIRLINE_SHARE));
+  // At the upper limit a hairline takes no pressure; it also serves an exemplar of even weight.
+  const gain = clamp(
+    range / (contrast || Number.EPSILON),
+    high * (1 - MAX_HAIRLINE_SHARE),
+    high / expectedHigh,
+  );
   return pressures.map(
     (pressure) => expectedHigh - (high - pressure) / (gain || 1),
   );

@@ -1,7 +1,8 @@
 import { getArcLengths } from "../../geometry/point";
 import { interpolate } from "../../geometry/scalar";
 import type { GuidePoint } from "../../guide/types";
-import type { Comparison } from "../compareAttempt";
+import { type Comparison, PATH_STEP_PT } from "../compareAttempt";
+import type { IndexPair } from "../path/alignPoints";
 import { comparePaths } from "../path/comparePaths";
 import { getCentroidOffset, getTangents, shiftPoints } from "../path/polyline";
 import { averageByFraction } from "../statistics";
@@ -39,18 +40,26 @@ export function resamplePressures(
   });
 }
 
+/** Pairs the paths as if the attempt were in place, because a misplaced stroke can still be well weighted. */
+function pairCenteredPaths({
+  guidePath,
+  attemptPath,
+  pairs,
+  error,
+}: Comparison): IndexPair[] {
+  const offset = getCentroidOffset(guidePath, attemptPath);
+  if (Math.hypot(offset.x, offset.y) < PATH_STEP_PT) return pairs;
+  const centered = comparePaths(shiftPoints(guidePath, offset), attemptPath);
+  return centered.error < error ? centered.pairs : pairs;
+}
+
 /** Assigns each of `readings`, one per point of `attemptPath`, to a point of the guide. */
 export function pairPressures(
   comparison: Comparison,
   readings: readonly (number | null)[],
 ): PressurePair[] {
   const { guidePath, attemptPath } = comparison;
-  // A misplaced stroke can still be well weighted.
-  const centered = comparePaths(
-    shiftPoints(guidePath, getCentroidOffset(guidePath, attemptPath)),
-    attemptPath,
-  );
-  const { pairs } = centered.error < comparison.error ? centered : comparison;
+  const pairs = pairCenteredPaths(comparison);
   const lastIndex = attemptPath.length - 1;
   const guideIndexes = averageByFraction(
     pairs.map((pair) => pair[0]),

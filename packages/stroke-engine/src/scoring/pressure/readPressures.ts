@@ -1,4 +1,5 @@
 import { isPressureConstant } from "../../ink/isPressureConstant";
+import type { PointerSample } from "../../types";
 import type { Comparison } from "../compareAttempt";
 import { averageByFraction } from "../statistics";
 
@@ -26,25 +27,23 @@ export function readPressures({
     RAMP_DURATION_MS,
     (endTime - startTime) * MAX_RAMP_SHARE,
   );
-  const readings = samples.flatMap((sample, index) => {
+  const readings: PointerSample[] = [];
+  const pressures: number[] = [];
+  const fractions: number[] = [];
+  samples.forEach((sample, index) => {
     const { t, pressure } = sample;
     const fraction = attemptLine.fractions[index];
     const isOnRamp =
-      Math.min(t - startTime, endTime - t) < rampDuration ||
-      Math.min(fraction, 1 - fraction) < END_MARGIN;
-    return pressure !== null && pressure >= 0 && !isOnRamp
-      ? [{ sample, fraction, pressure: Math.min(pressure, 1) }]
-      : [];
+      t - startTime < rampDuration ||
+      endTime - t < rampDuration ||
+      fraction < END_MARGIN ||
+      fraction > 1 - END_MARGIN;
+    if (isOnRamp || pressure === null || !(pressure >= 0)) return;
+    readings.push(sample);
+    pressures.push(Math.min(pressure, 1));
+    fractions.push(fraction);
   });
-  if (
-    readings.length < MIN_READING_COUNT ||
-    isPressureConstant(readings.map((reading) => reading.sample))
-  ) {
-    return null;
-  }
-  return averageByFraction(
-    readings.map((reading) => reading.pressure),
-    readings.map((reading) => reading.fraction),
-    attemptPath.length,
-  );
+  return readings.length < MIN_READING_COUNT || isPressureConstant(readings)
+    ? null
+    : averageByFraction(pressures, fractions, attemptPath.length);
 }

@@ -8,7 +8,7 @@ import { pairPressures, resamplePressures } from "./pairPressures";
 import { readPressures } from "./readPressures";
 
 /** The error, as a share of the writer's range, that scores 50. */
-const TOLERANCE = 0.5;
+const TOLERANCE = 0.45;
 
 /** Returns null for an edged nib, or without a working sensor. */
 export function scorePressure(

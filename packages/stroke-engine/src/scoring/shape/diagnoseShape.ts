@@ -4,6 +4,7 @@ import type { Comparison } from "../compareAttempt";
 import { comparePaths } from "../path/comparePaths";
 import {
   getCentroidOffset,
+  getLength,
   resamplePoints,
   shiftPoints,
 } from "../path/polyline";
@@ -25,7 +26,9 @@ export interface Diagnosis {
 }
 
 /** Enough to tell faults apart, and few enough to compare ten models quickly. */
-const POINT_COUNT = 32;
+const MAX_POINT_COUNT = 24;
+/** The right model needs little warping. */
+const MAX_DRIFT = 0.15;
 /** An earlier, simpler hypothesis wins when it achieves this share of the best one's gain. */
 const MIN_RELATIVE_GAIN = 0.9;
 
@@ -34,21 +37,32 @@ export function diagnoseShape(
   comparison: Comparison,
   slant: SlantMetric | null,
 ): Diagnosis {
-  const { guide, guideLine, attemptLine, guideOffsetX, isPositionFree } =
-    comparison;
+  const { guide, guidePath, attemptPath, isPositionFree } = comparison;
   const paths: PathPair = {
-    guide: shiftPoints(resamplePoints(guideLine.points, POINT_COUNT), {
-      x: guideOffsetX,
-      y: 0,
-    }),
-    attempt: resamplePoints(attemptLine.points, POINT_COUNT),
-    guideLength: guideLine.length,
-    attemptLength: attemptLine.length,
+    guide: guidePath,
+    attempt: attemptPath,
+    guideLength: getLength(guidePath),
+    attemptLength: getLength(attemptPath),
     unitSize: guide.transform.unitSize,
   };
-  const measureError = (model: Point[], attempt: Point[]): number => {
-    const x = isPositionFree ? getCentroidOffset(model, attempt).x : 0;
-    return comparePaths(shiftPoints(model, { x, y: 0 }), attempt).error;
+  const reducePoints = (points: Point[]): Point[] =>
+    points.length > MAX_POINT_COUNT
+      ? resamplePoints(points, MAX_POINT_COUNT)
+      : points;
+  const reducedAttempt = reducePoints(attemptPath);
+  const measureError = (
+    modelPoints: Point[],
+    attemptPoints: Point[],
+  ): number => {
+    const model = reducePoints(modelPoints);
+    const attempt =
+      attemptPoints === attemptPath
+        ? reducedAttempt
+        : reducePoints(attemptPoints);
+    const placedModel = isPositionFree
+      ? shiftPoints(model, { x: getCentroidOffset(model, attempt).x, y: 0 })
+      : model;
+    return comparePaths(placedModel, attempt, MAX_DRIFT).error;
   };
 
   const hypotheses = [

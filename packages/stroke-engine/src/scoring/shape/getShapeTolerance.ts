@@ -7,7 +7,7 @@ import type { AttemptInput } from "../types";
  */
 const TOLERANCE = {
   tracing: { units: 0.06, minPt: 6.5, maxPt: 8 },
-  fromMemory: { units: 0.12, minPt: 11, maxPt: 24 },
+  fromMemory: { units: 0.1, minPt: 11, maxPt: 22 },
 };
 
 /** Returns the distance from the guide, in points, that scores 50. */

@@ -3,6 +3,7 @@ import type { Point } from "../../geometry/point";
 import {
   getCentroidOffset,
   resamplePoints,
+  shearPoints,
   shiftPoints,
 } from "../path/polyline";
 import type { SlantMetric } from "../slant/scoreSlant";
@@ -12,10 +13,6 @@ import type { Hypothesis, PathPair } from "./hypothesis";
 
 /** A guide under this many units wide or tall is a line in that dimension. */
 const MIN_DIMENSION_UNITS = 0.15;
-
-function shearPoints(points: readonly Point[], shear: number): Point[] {
-  return points.map(({ x, y }) => ({ x: x - y * shear, y }));
-}
 
 function getSize(points: readonly Point[]): Size {
   const { minX, minY, maxX, maxY } = getBounds(points);

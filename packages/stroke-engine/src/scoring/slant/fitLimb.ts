@@ -6,7 +6,7 @@ import type { Limb } from "./findLimbs";
 export interface LimbFit {
   /** Rightward shift per point of height, as from `getShear`. */
   shear: number;
-  /** The median horizontal distance from the fitted line, over the limb's height. */
+  /** The median distance from the fitted line, over the limb's length. */
   curvature: number;
 }
 
@@ -82,6 +82,7 @@ export function fitLimb(points: readonly Point[], limb: Limb): LimbFit {
   }
   return {
     shear: -line.slope,
-    curvature: getQuantile(line.residuals, 0.5) / limb.height,
+    curvature:
+      getQuantile(line.residuals, 0.5) / limb.height / (1 + line.slope ** 2),
   };
 }

@@ -13,7 +13,7 @@ export interface SlantFit extends LimbFit {
 /** A limb under this share of the stroke's height is a hook or a wobble. */
 const MIN_LIMB_HEIGHT_RATIO = 0.25;
 /** The side of a narrow oval has a slant; the side of a circle has none. */
-const MAX_CURVATURE = 0.032;
+const MAX_CURVATURE = 0.034;
 
 /** Fits one slant to the limbs of `points` that run in `direction`; null without any. */
 export function fitSlant(

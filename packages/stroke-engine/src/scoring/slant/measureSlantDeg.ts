@@ -1,6 +1,6 @@
 import type { Point } from "../../geometry/point";
 import { buildCenterline } from "../path/buildCenterline";
-import { getCentroid, getExtent, isFinitePoint } from "../path/polyline";
+import { getCentroid, getExtent, isValidPoint } from "../path/polyline";
 import { fitStraightSlant } from "./fitSlant";
 
 /** A stroke is one line when its root mean square distance from it is within this share of its extent. */
@@ -36,13 +36,13 @@ function measureLineDeg(
  * A stroke with turns is read from its descents. A dot or a round stroke gives null.
  */
 export function measureSlantDeg(points: readonly Point[]): number | null {
-  const finitePoints = points.filter(isFinitePoint);
-  if (finitePoints.length < 2) return null;
-  const extent = getExtent(finitePoints);
+  const validPoints = points.filter(isValidPoint);
+  if (validPoints.length < 2) return null;
+  const extent = getExtent(validPoints);
   if (extent === 0) return null;
   return (
-    measureLineDeg(finitePoints, extent) ??
-    fitStraightSlant(buildCenterline(finitePoints).points)?.slantDeg ??
+    measureLineDeg(validPoints, extent) ??
+    fitStraightSlant(buildCenterline(validPoints).points)?.slantDeg ??
     null
   );
 }

@@ -2,7 +2,7 @@ import { getArcLengths } from "../../geometry/point";
 import type { Comparison } from "../compareAttempt";
 import { scoreError } from "../statistics";
 import type { Metric } from "../types";
-import { fitSlant, fitStraightSlant } from "./fitSlant";
+import { fitSlant, fitStraightSlant, type SlantFit } from "./fitSlant";
 
 export interface SlantMetric extends Metric {
   /** The shear that takes the guide's slant to the attempt's. */
@@ -13,33 +13,39 @@ export interface SlantMetric extends Metric {
 const MIN_LIMB_HEIGHT_PT = 30;
 /** A flatter stroke is a horizontal, which has no slant. */
 const MAX_LEAN_DEG = 65;
+/** A limb that is less of the stroke than this has a slant only when it runs near the hand's. */
+const MIN_DIAGONAL_SHARE = 0.9;
+const MAX_HAND_DEPARTURE_DEG = 25;
 /** The error that scores 50; a third of it, which a teacher starts to see, scores 90. */
 const TOLERANCE_DEG = 9;
 /** A short limb's tolerance is the angle that moves one end this far. */
 const MIN_TOLERANCE_PT = 14;
 
+function getLimbLength({ tallestLimb, shear }: SlantFit): number {
+  return tallestLimb.height * Math.hypot(1, shear);
+}
+
+function hasSlant(fit: SlantFit, { guide, guideLine }: Comparison): boolean {
+  return (
+    fit.tallestLimb.height >= MIN_LIMB_HEIGHT_PT &&
+    Math.abs(fit.slantDeg - 90) <= MAX_LEAN_DEG &&
+    (getLimbLength(fit) >= guideLine.length * MIN_DIAGONAL_SHARE ||
+      Math.abs(fit.slantDeg - guide.hand.slantDeg) <= MAX_HAND_DEPARTURE_DEG)
+  );
+}
+
 /** Returns null when the guide has no slant, or the attempt no limb to measure. */
-export function scoreSlant({
-  guideLine,
-  attemptLine,
-}: Comparison): SlantMetric | null {
+export function scoreSlant(comparison: Comparison): SlantMetric | null {
+  const { guideLine, attemptLine } = comparison;
   const expected = fitStraightSlant(guideLine.points);
-  if (
-    !expected ||
-    expected.tallestLimb.height < MIN_LIMB_HEIGHT_PT ||
-    Math.abs(expected.slantDeg - 90) > MAX_LEAN_DEG
-  ) {
-    return null;
-  }
+  if (!expected || !hasSlant(expected, comparison)) return null;
   const actual = fitSlant(attemptLine.points, expected.direction);
   if (!actual) return null;
 
   const errorDeg = actual.slantDeg - expected.slantDeg;
-  const limbLength =
-    expected.tallestLimb.height * Math.hypot(1, expected.shear);
   const toleranceDeg = Math.max(
     TOLERANCE_DEG,
-    (Math.atan2(MIN_TOLERANCE_PT, limbLength) * 180) / Math.PI,
+    (Math.atan2(MIN_TOLERANCE_PT, getLimbLength(expected)) * 180) / Math.PI,
   );
   const { startIndex, endIndex } = actual.tallestLimb;
   const arcLengths = getArcLengths(attemptLine.points);

@@ -11,11 +11,11 @@ import {
 } from "../statistics";
 import type { Metric } from "../types";
 
-const TREND_STEP_PT = 4;
+const TREND_STEP_PT = 6;
 /** Bounds the time for a scribble. */
 const MAX_TREND_POINT_COUNT = 400;
 /** With the step, keeps waves over about 60 pt long in the trend and leaves those under 25 pt as tremor. */
-const SMOOTHING_PASS_COUNT = 8;
+const SMOOTHING_PASS_COUNT = 4;
 /** Fewer or sparser samples cannot show a tremor. */
 const MIN_SAMPLE_COUNT = 12;
 const MAX_SAMPLE_SPACING_PT = 16;
@@ -62,13 +62,15 @@ function getMeanTremor(tremors: readonly (number | null)[]): number {
 }
 
 /** Returns null when the stroke is too short or too sparsely sampled to show a tremor. */
-export function scoreSmoothness(
-  { guide, guideLine, samples, attemptLine }: Comparison,
-  inputSampleCount: number,
-): Metric | null {
+export function scoreSmoothness({
+  guideSamples,
+  guideLine,
+  samples,
+  attemptLine,
+}: Comparison): Metric | null {
   if (
     guideLine.length < MIN_LENGTH_PT ||
-    inputSampleCount <
+    samples.length <
       Math.max(MIN_SAMPLE_COUNT, attemptLine.length / MAX_SAMPLE_SPACING_PT)
   ) {
     return null;
@@ -76,7 +78,7 @@ export function scoreSmoothness(
   const tremors = measureTremor(samples, attemptLine);
   // The guide's own corners also stand out from a trend.
   const allowance =
-    getMeanTremor(measureTremor(guide.points, guideLine)) + SENSOR_NOISE_PT;
+    getMeanTremor(measureTremor(guideSamples, guideLine)) + SENSOR_NOISE_PT;
   const amount = Math.max(getMeanTremor(tremors) - allowance, 0);
   const profile = smoothPoints(
     tremors.map((tremor, index) => ({ x: index, y: tremor ?? 0 })),
