@@ -15,3 +15,9 @@ export function openNewNote(params: {
 }): void {
   router.push({ pathname: "/note", params });
 }
+
+export function openPracticeSheet(
+  params: { handId: string } | { exerciseId: string },
+): void {
+  router.push({ pathname: "/sheet", params });
+}

@@ -19,9 +19,18 @@ export {
   buildExemplarPieces,
 } from "./guide/buildExemplarPieces";
 export { type FitOptions, fitGuides, getInkBounds } from "./guide/fitGuides";
-export { sampleGuide, transformGuide } from "./guide/sampleGuide";
+export {
+  relocatePoint,
+  sampleGuide,
+  transformGuide,
+} from "./guide/sampleGuide";
 export type * from "./guide/types";
-export { createNib, DEFAULT_SENSITIVITY, type Nib } from "./ink/createNib";
+export {
+  createNib,
+  DEFAULT_SENSITIVITY,
+  getNibWidth,
+  type Nib,
+} from "./ink/createNib";
 export {
   appendInkSample,
   buildInkPath,

@@ -7,8 +7,9 @@ import { MIN_TOUCH_SIZE, spacing } from "@/theme/tokens";
 interface StackHeaderProps {
   title: string;
   subtitle?: string;
-  /** One icon button. */
+  /** One icon button, or two with `actionCount`. */
   action?: ReactNode;
+  actionCount?: 1 | 2;
   /** Turns Back into Close, as a sheet needs. */
   onClose?: () => void;
 }
@@ -17,15 +18,23 @@ export function StackHeader({
   title,
   subtitle,
   action,
+  actionCount = 1,
   onClose,
 }: StackHeaderProps): ReactNode {
+  // Equal sides keep the title centered.
+  const sideStyle = {
+    flexDirection: "row",
+    minWidth: MIN_TOUCH_SIZE * actionCount,
+  } as const;
   return (
     <View style={styles.header}>
-      {onClose ? (
-        <IconButton icon="close" label="Close" onPress={onClose} />
-      ) : (
-        <IconButton icon="chevron-back" label="Back" onPress={navigateBack} />
-      )}
+      <View style={sideStyle}>
+        {onClose ? (
+          <IconButton icon="close" label="Close" onPress={onClose} />
+        ) : (
+          <IconButton icon="chevron-back" label="Back" onPress={navigateBack} />
+        )}
+      </View>
       <View style={styles.titles}>
         <Text
           variant="heading"
@@ -46,7 +55,7 @@ export function StackHeader({
           </Text>
         ) : null}
       </View>
-      <View style={styles.action}>{action}</View>
+      <View style={sideStyle}>{action}</View>
     </View>
   );
 }
@@ -59,5 +68,4 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.sm,
   },
   titles: { flex: 1, alignItems: "center" },
-  action: { minWidth: MIN_TOUCH_SIZE },
 });

@@ -9,6 +9,7 @@ export { IconTile } from "./IconTile";
 export { ListGroup } from "./ListGroup";
 export { ListRow } from "./ListRow";
 export { Notice } from "./Notice";
+export { ProgressBar } from "./ProgressBar";
 export { SearchField } from "./SearchField";
 export { Section } from "./Section";
 export { SegmentedControl } from "./SegmentedControl";

@@ -31,7 +31,7 @@ function sweepEdge(guide: GuideGeometry, nib: EdgeNib): string[] {
     ...nib,
     thickness: Math.max(nib.thickness, MIN_HAIRLINE_PT),
   };
-  const points = guide.points.map(({ x, y }) => ({ x, y, width: nib.width }));
+  const { points } = guide;
   return points.map((point, index) =>
     sweepEdgeTip(points[Math.max(index - 1, 0)], point, visibleNib),
   );

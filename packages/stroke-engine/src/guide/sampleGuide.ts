@@ -1,4 +1,4 @@
-import { getAngleDirection } from "../geometry/point";
+import { getAngleDirection, type Point } from "../geometry/point";
 import type { HandMetrics } from "../types";
 import { flattenPath } from "./flattenPath";
 import { getGuidePressures } from "./getGuidePressures";
@@ -48,19 +48,27 @@ export function sampleGuide(
   };
 }
 
+/** Returns where `point`, drawn under `from`, lies under `to`. */
+export function relocatePoint(
+  point: Point,
+  from: SheetTransform,
+  to: SheetTransform,
+): Point {
+  const factor = to.unitSize / from.unitSize;
+  return {
+    x: to.originX + (point.x - from.originX) * factor,
+    y: to.baselineY + (point.y - from.baselineY) * factor,
+  };
+}
+
 /** Returns `guide` at the size and position of `transform`. */
 export function transformGuide(
   guide: GuideGeometry,
   transform: SheetTransform,
 ): GuideGeometry {
-  const factor = transform.unitSize / guide.transform.unitSize;
-  return {
-    points: guide.points.map(({ x, y, pressure }) => ({
-      x: transform.originX + (x - guide.transform.originX) * factor,
-      y: transform.baselineY + (y - guide.transform.baselineY) * factor,
-      pressure,
-    })),
-    hand: guide.hand,
-    transform,
-  };
+  const points = guide.points.map((point) => {
+    const { x, y } = relocatePoint(point, guide.transform, transform);
+    return { x, y, pressure: point.pressure };
+  });
+  return { points, hand: guide.hand, transform };
 }

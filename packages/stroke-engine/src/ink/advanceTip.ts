@@ -53,8 +53,12 @@ function getTargetWidth(
   }
   if (!load.isFromSensor) {
     const alignment = getDotProduct(direction, nib.shadeDirection);
-    pressure *=
+    const shadeShare =
       smoothstep(SHADE_COSINE.none, SHADE_COSINE.full, alignment) ** 2;
+    // Off the slant, a finger draws the tool's ordinary upstroke.
+    const upstrokeShare =
+      (nib.maxUpstrokeWidth - nib.minWidth) / (nib.maxWidth - nib.minWidth);
+    pressure *= Math.max(shadeShare, upstrokeShare);
   }
   // In an upward turn the cap arrives early, so the ink is thin once it rises.
   const expectedDirectionY = direction.y + Math.min(turnY, 0);

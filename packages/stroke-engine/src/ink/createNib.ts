@@ -39,8 +39,8 @@ const DEFAULT_UNIT_SIZE_PT = 50;
 const MIN_WIDTH_PT = 1;
 const MAX_WIDTH_PT = { pointedPen: 9, brush: 14 };
 const MAX_UPSTROKE_PRESSURE = 0.15;
-/** Keeps a rendered hairline within 1.5 pt after path coordinates are rounded. */
-const MAX_POINTED_UPSTROKE_WIDTH_PT = 1.47;
+/** Keeps a rendered hairline within 1.5 pt after rounding and antialiasing. */
+const MAX_POINTED_UPSTROKE_WIDTH_PT = 1.4;
 
 /** The default, 0.6, maps an ordinary stylus press of 0.24 to 0.42. */
 const PRESSURE_EXPONENT = { firm: 0.9, light: 0.3 };
@@ -78,4 +78,9 @@ export function createNib(hand: HandMetrics, options: NibOptions = {}): Nib {
       clamp(sensitivity, 0, 1),
     ),
   };
+}
+
+/** Returns the widest line that `nib` draws, in points. */
+export function getNibWidth(nib: Nib): number {
+  return nib.shape === "edge" ? nib.width : nib.maxWidth;
 }

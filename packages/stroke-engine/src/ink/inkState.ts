@@ -26,7 +26,7 @@ export interface InkState {
 const SEGMENTS_PER_CHUNK = 64;
 const MIN_KNOT_DISTANCE_PT = 1;
 /** The first direction sets the first width, so it must exceed touch-down jitter. */
-const MIN_FIRST_KNOT_DISTANCE_PT = 3;
+const MIN_FIRST_KNOT_DISTANCE_PT = 2.25;
 /** Coordinates beyond this are corrupt, and would print in exponent notation. */
 const MAX_COORDINATE_PT = 1e6;
 
@@ -51,7 +51,9 @@ function appendKnot(state: InkState, knot: FilteredPoint): void {
     return;
   }
   if (pendingKnot === null) {
-    if (getDistance(anchor.point, knot) >= MIN_FIRST_KNOT_DISTANCE_PT)
+    if (
+      getDistance(anchor.point, knot.rawPosition) >= MIN_FIRST_KNOT_DISTANCE_PT
+    )
       state.pendingKnot = knot;
     return;
   }
@@ -76,11 +78,20 @@ function appendKnot(state: InkState, knot: FilteredPoint): void {
 
 /** Returns the ink from the anchor to the unsmoothed position of `point`. */
 function sweepToPointer(state: InkState, point: FilteredPoint): string {
-  const to = { ...point, x: point.rawPosition.x, y: point.rawPosition.y };
-  const from = state.anchor?.point ?? to;
-  const before = state.anchor?.before ?? to;
-  return sweepSegment(state.nib, state.tip, { before, from, to, after: to })
-    .path;
+  const { anchor, pendingKnot } = state;
+  const pointer = { ...point, x: point.rawPosition.x, y: point.rawPosition.y };
+  const from = anchor?.point ?? pointer;
+  // A pointer that has just turned back must not take back the ink it left.
+  const hasTurnedBack =
+    pendingKnot !== null &&
+    getDistance(from, pointer) < getDistance(from, pendingKnot);
+  const to = hasTurnedBack ? pendingKnot : pointer;
+  return sweepSegment(state.nib, state.tip, {
+    before: anchor?.before ?? from,
+    from,
+    to,
+    after: to,
+  }).path;
 }
 
 /** Adds `sample` to `state` in constant time. A non-finite position is ignored. */

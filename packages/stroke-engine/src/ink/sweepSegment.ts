@@ -26,9 +26,8 @@ function sweepEdgeSegment(
   positions: Point[],
 ): SweptSegment {
   let path = "";
-  let previous = { x: start.x, y: start.y, width: nib.width };
-  for (const { x, y } of positions) {
-    const next = { x, y, width: nib.width };
+  let previous = start;
+  for (const next of positions) {
     path += sweepEdgeTip(previous, next, nib);
     previous = next;
   }

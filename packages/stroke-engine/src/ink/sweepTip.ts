@@ -5,12 +5,8 @@ import type { EdgeNib } from "./createNib";
 // Every piece winds clockwise on screen, so overlapping pieces never cancel
 // under the nonzero fill rule. An outline drawn out and back would leave holes.
 
-function roundCoordinate(value: number): number {
-  return Math.round(value * 100) / 100;
-}
-
 function formatPoint(x: number, y: number): string {
-  return `${roundCoordinate(x)} ${roundCoordinate(y)}`;
+  return `${Math.round(x * 100) / 100} ${Math.round(y * 100) / 100}`;
 }
 
 /** Returns path data for a polygon whose `corners` are listed clockwise. */
@@ -30,45 +26,51 @@ export function stampRoundTip({ x, y, width }: InkPoint): string {
   return `M${left}${arc}${formatPoint(x + radius, y)}${arc}${left}Z`;
 }
 
-/** Returns the area that a round tip adds on its way from `from` to `to`. */
+/**
+ * Returns the area that a round tip adds on its way from `from` to `to`: the
+ * band between the two discs' common tangents, and the front of the second disc.
+ */
 export function sweepRoundTip(from: InkPoint, to: InkPoint): string {
   const distance = getDistance(from, to);
-  if (distance === 0) return "";
-  const normalX = (to.y - from.y) / distance / 2;
-  const normalY = (from.x - to.x) / distance / 2;
-  const fromX = normalX * from.width;
-  const fromY = normalY * from.width;
-  const toX = normalX * to.width;
-  const toY = normalY * to.width;
-  // A radius shorter than half the chord is scaled up to an exact semicircle.
-  return `M${formatPoint(from.x + fromX, from.y + fromY)}L${formatPoint(to.x + toX, to.y + toY)}A.1 .1 0 0 1 ${formatPoint(to.x - toX, to.y - toY)}L${formatPoint(from.x - fromX, from.y - fromY)}Z`;
+  const fromRadius = from.width / 2;
+  const toRadius = to.width / 2;
+  if (distance <= Math.abs(toRadius - fromRadius)) {
+    return toRadius > fromRadius ? stampRoundTip(to) : "";
+  }
+  const directionX = (to.x - from.x) / distance;
+  const directionY = (to.y - from.y) / distance;
+  const taperSine = (fromRadius - toRadius) / distance;
+  const taperCosine = Math.sqrt(1 - taperSine * taperSine);
+  // Unit vectors from a disc's center to its left and right tangent points.
+  const leftX = directionX * taperSine + directionY * taperCosine;
+  const leftY = directionY * taperSine - directionX * taperCosine;
+  const rightX = directionX * taperSine - directionY * taperCosine;
+  const rightY = directionY * taperSine + directionX * taperCosine;
+  const arc = `A${formatPoint(toRadius, toRadius)} 0 ${taperSine < 0 ? 1 : 0} 1 `;
+  return (
+    `M${formatPoint(from.x + leftX * fromRadius, from.y + leftY * fromRadius)}` +
+    `L${formatPoint(to.x + leftX * toRadius, to.y + leftY * toRadius)}` +
+    `${arc}${formatPoint(to.x + rightX * toRadius, to.y + rightY * toRadius)}` +
+    `L${formatPoint(from.x + rightX * fromRadius, from.y + rightY * fromRadius)}Z`
+  );
 }
 
 /** Returns the hexagon that a rectangular tip covers between `from` and `to`. */
-export function sweepEdgeTip(
-  from: InkPoint,
-  to: InkPoint,
-  nib: EdgeNib,
-): string {
+export function sweepEdgeTip(from: Point, to: Point, nib: EdgeNib): string {
   const edge = nib.edgeDirection;
   const along = (to.x - from.x) * edge.x + (to.y - from.y) * edge.y;
   const across = (to.y - from.y) * edge.x - (to.x - from.x) * edge.y;
   // Half axes of the tip, each flipped to point with the movement.
-  const alongSign = along < 0 ? -0.5 : 0.5;
-  const acrossSign = across < 0 ? -0.5 : 0.5;
-  const depthX = -edge.y * nib.thickness * acrossSign;
-  const depthY = edge.x * nib.thickness * acrossSign;
-  const getCorner = (point: InkPoint, side: number, depth: number): Point => ({
-    x: point.x + edge.x * point.width * alongSign * side + depthX * depth,
-    y: point.y + edge.y * point.width * alongSign * side + depthY * depth,
-  });
-  const corners = [
-    getCorner(from, -1, -1),
-    getCorner(from, 1, -1),
-    getCorner(to, 1, -1),
-    getCorner(to, 1, 1),
-    getCorner(to, -1, 1),
-    getCorner(from, -1, 1),
-  ];
-  return formatPolygon(alongSign === acrossSign ? corners : corners.reverse());
+  const halfWidth = nib.width * (along < 0 ? -0.5 : 0.5);
+  const halfThickness = nib.thickness * (across < 0 ? -0.5 : 0.5);
+  const frontX = edge.x * halfWidth - edge.y * halfThickness;
+  const frontY = edge.y * halfWidth + edge.x * halfThickness;
+  const windingSign = Math.sign(halfWidth * halfThickness);
+  const leftX = (edge.x * halfWidth + edge.y * halfThickness) * windingSign;
+  const leftY = (edge.y * halfWidth - edge.x * halfThickness) * windingSign;
+  return (
+    `M${formatPoint(from.x - frontX, from.y - frontY)}L${formatPoint(from.x + leftX, from.y + leftY)}` +
+    `L${formatPoint(to.x + leftX, to.y + leftY)}L${formatPoint(to.x + frontX, to.y + frontY)}` +
+    `L${formatPoint(to.x - leftX, to.y - leftY)}L${formatPoint(from.x - leftX, from.y - leftY)}Z`
+  );
 }

@@ -1,6 +1,6 @@
 import { buildExemplarPieces, getArcLengths } from "@ductus/stroke-engine";
 import { type ReactNode, useEffect, useMemo } from "react";
-import Animated, {
+import {
   cancelAnimation,
   Easing,
   ReduceMotion,
@@ -8,13 +8,11 @@ import Animated, {
   useSharedValue,
   withTiming,
 } from "react-native-reanimated";
-import { Path } from "react-native-svg";
 import { scheduleOnRN } from "react-native-worklets";
 import { useTheme } from "@/theme/ThemeProvider";
+import { AnimatedPath } from "./AnimatedPath";
 import { SvgLayer } from "./SvgLayer";
 import type { SheetLayout } from "./sheetLayout";
-
-const AnimatedPath = Animated.createAnimatedComponent(Path);
 
 /** A teacher's pace. */
 const SPEED_PT_PER_MS = 0.15;

@@ -23,7 +23,9 @@ const RULE_LABELS: Record<GridType, Partial<Record<RuleName, string>>> = {
 
 const LABEL_FONT_SIZE = 13;
 /** The label's baseline, from a rule that it sits above or below. */
-const LABEL_OFFSET = { above: -6, below: 16 };
+const LABEL_OFFSET = { above: -6, below: 16, besideStartDot: 10 };
+/** A start dot within this area at the left end of a rule would cover its label. */
+const LABEL_ZONE = { width: 80, height: 12 };
 const SLANT_OPACITY = 0.55;
 
 interface GridLayerProps {
@@ -47,11 +49,20 @@ export const GridLayer = memo(function GridLayer({
     maxX: size.width,
     maxY: size.height,
   });
+  const [start] = guides[0].points;
+  const getLabelY = (ruleY: number): number => {
+    const isBesideStartDot =
+      start.x < LABEL_ZONE.width &&
+      Math.abs(start.y - ruleY) < LABEL_ZONE.height;
+    const clearance = isBesideStartDot ? LABEL_OFFSET.besideStartDot : 0;
+    return ruleY < transform.baselineY
+      ? ruleY + LABEL_OFFSET.above - clearance
+      : ruleY + LABEL_OFFSET.below + clearance;
+  };
   const labels = grid.rules
     .map(({ name, y }) => ({
       text: RULE_LABELS[hand.gridType][name],
-      y:
-        y + (y < transform.baselineY ? LABEL_OFFSET.above : LABEL_OFFSET.below),
+      y: getLabelY(y),
     }))
     .filter(
       ({ text, y }) =>

@@ -1,4 +1,5 @@
 import {
+  clamp,
   formatPolyline,
   type GuideGeometry,
   getArcLengths,
@@ -14,6 +15,19 @@ const ARROW_HEAD = { length: 7, halfWidth: 4.5 };
 const ARROW_GAP = 13;
 /** A guide longer than this, in points, gets a second arrow. */
 const TWO_ARROW_LENGTH = 260;
+const MIN_GUIDE_LENGTH = 12;
+/** Where each arrow may stand, as shares of the guide's length. */
+const ARROW_RANGES = {
+  one: [[0.3, 0.6]],
+  two: [
+    [0.12, 0.32],
+    [0.5, 0.8],
+  ],
+};
+/** Positions tried within a range, the preferred first. */
+const CANDIDATE_POSITIONS = [0.25, 0, 0.5, 0.75, 1];
+/** A later position must be this much straighter, in points of chord; less is sampling noise. */
+const STRAIGHTNESS_MARGIN = 6;
 
 function getClearance(position: Point, obstacles: readonly Point[]): number {
   return Math.min(
@@ -35,29 +49,46 @@ function formatArrow(center: Point, direction: Point): string {
   );
 }
 
-/** Returns path data, to be stroked, for arrows beside `guide` on the side with more room. */
-export function buildDirectionCues(
-  guide: GuideGeometry,
-  inkWidth: number,
-): string {
-  const { points } = guide;
+/** Returns the arrow-long chord of `points` that is straightest within a range of their length. */
+function findStraightestChord(
+  points: readonly Point[],
+  [minFraction, maxFraction]: readonly number[],
+): [Point, Point] {
   const arcLengths = getArcLengths(points);
   const totalLength = arcLengths[points.length - 1];
-  const fractions = totalLength > TWO_ARROW_LENGTH ? [0.2, 0.55] : [0.35];
-  return fractions
-    .map((fraction) => {
-      const index = Math.max(
-        arcLengths.findIndex((length) => length >= totalLength * fraction),
-        1,
-      );
-      const direction = getDirection(points[index - 1], points[index]);
+  const findPoint = (length: number): Point =>
+    points[
+      arcLengths.findIndex(
+        (arcLength) => arcLength >= clamp(length, 0, totalLength),
+      )
+    ];
+  const chords = CANDIDATE_POSITIONS.map((position): [Point, Point] => {
+    const center =
+      totalLength * (minFraction + (maxFraction - minFraction) * position);
+    return [findPoint(center - ARROW_LENGTH), findPoint(center + ARROW_LENGTH)];
+  });
+  return chords.reduce((best, chord) =>
+    getDistance(...chord) > getDistance(...best) + STRAIGHTNESS_MARGIN
+      ? chord
+      : best,
+  );
+}
+
+/** Returns path data, to be stroked, for arrows beside `guide` on the side with more room. A dot has none. */
+export function buildDirectionCues(
+  { points }: GuideGeometry,
+  inkWidth: number,
+): string {
+  const totalLength = getArcLengths(points)[points.length - 1];
+  if (totalLength < MIN_GUIDE_LENGTH) return "";
+  return (totalLength > TWO_ARROW_LENGTH ? ARROW_RANGES.two : ARROW_RANGES.one)
+    .map((range) => {
+      const [from, to] = findStraightestChord(points, range);
+      const direction = getDirection(from, to);
+      const middle = translatePoint(from, direction, getDistance(from, to) / 2);
       const normal = { x: direction.y, y: -direction.x };
       const [left, right] = [1, -1].map((side) =>
-        translatePoint(
-          points[index],
-          normal,
-          side * (inkWidth / 2 + ARROW_GAP),
-        ),
+        translatePoint(middle, normal, side * (inkWidth / 2 + ARROW_GAP)),
       );
       const hasRoomOnLeft =
         getClearance(left, points) >= getClearance(right, points) - 1;

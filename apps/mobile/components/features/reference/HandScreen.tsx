@@ -1,20 +1,18 @@
-import { getHandLetters, getHandStrokes, type Hand } from "@ductus/content";
-import { router } from "expo-router";
-import { type ReactNode, useDeferredValue, useMemo } from "react";
+import { getHandStrokes, type Hand } from "@ductus/content";
+import { type ReactNode, useMemo } from "react";
 import { Diagram } from "@/components/features/ink/Diagram";
 import { Screen, ScrollContent, StackHeader } from "@/components/layout";
 import { IconButton, ListGroup, Section, Text } from "@/components/ui";
+import { openPracticeSheet } from "@/lib/links";
 import { getWordFigure } from "@/practice/exercise";
 import { getHandMeasures, TOOL_NAMES } from "@/reference/describeHand";
+import { AlphabetSection } from "./AlphabetSection";
 import { FactCards } from "./FactCards";
-import { LetterGrid } from "./LetterGrid";
 import { PageTitle } from "./PageTitle";
 import { StrokeRow } from "./StrokeRow";
 
 export function HandScreen({ hand }: { hand: Hand }): ReactNode {
   const specimen = useMemo(() => getWordFigure(hand, hand.specimen), [hand]);
-  // The alphabet is below the fold, so it is drawn after the first frame.
-  const hasAlphabet = useDeferredValue(true, false);
   return (
     <Screen>
       <StackHeader
@@ -23,9 +21,7 @@ export function HandScreen({ hand }: { hand: Hand }): ReactNode {
           <IconButton
             icon="print-outline"
             label="Print a practice sheet"
-            onPress={() =>
-              router.push({ pathname: "/sheet", params: { handId: hand.id } })
-            }
+            onPress={() => openPracticeSheet({ handId: hand.id })}
           />
         }
       />
@@ -48,13 +44,7 @@ export function HandScreen({ hand }: { hand: Hand }): ReactNode {
             ))}
           </ListGroup>
         </Section>
-        {hasAlphabet && (
-          <Section
-            title={hand.gridType === "square" ? "Characters" : "Alphabet"}
-          >
-            <LetterGrid hand={hand} letters={getHandLetters(hand.id)} />
-          </Section>
-        )}
+        <AlphabetSection hand={hand} />
       </ScrollContent>
     </Screen>
   );

@@ -5,6 +5,7 @@ import { StyleSheet } from "react-native";
 import { Diagram } from "@/components/features/ink/Diagram";
 import { PlayButton } from "@/components/features/ink/PlayButton";
 import { useDemonstration } from "@/components/features/ink/useDemonstration";
+import { StrokeNotesRow } from "@/components/features/journal/StrokeNotesRow";
 import {
   ActionBar,
   Screen,
@@ -12,8 +13,9 @@ import {
   StackHeader,
 } from "@/components/layout";
 import { Button, IconTile, ListGroup, ListRow } from "@/components/ui";
-import { openCoach, openNewNote } from "@/lib/links";
+import { openCoach, openNewNote, openPracticeSheet } from "@/lib/links";
 import { getStrokeExercise } from "@/practice/exercise";
+import { spacing } from "@/theme/tokens";
 import { PageTitle } from "./PageTitle";
 import { StrokeFacts } from "./StrokeFacts";
 
@@ -35,15 +37,11 @@ export function StrokeScreen({ stroke }: { stroke: Stroke }): ReactNode {
         <PageTitle name={stroke.name} nativeName={stroke.nativeName} />
         <StrokeFacts stroke={stroke} />
         <ListGroup>
+          <StrokeNotesRow strokeId={stroke.id} />
           <ListRow
             title="Print a practice sheet"
             leading={<IconTile icon="print-outline" />}
-            onPress={() =>
-              router.push({
-                pathname: "/sheet",
-                params: { exerciseId: stroke.id },
-              })
-            }
+            onPress={() => openPracticeSheet({ exerciseId: stroke.id })}
           />
         </ListGroup>
       </ScrollContent>
@@ -71,6 +69,6 @@ export function StrokeScreen({ stroke }: { stroke: Stroke }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  mainAction: { flexGrow: 3, paddingHorizontal: 8 },
-  action: { flexGrow: 1, paddingHorizontal: 8 },
+  mainAction: { flexGrow: 3, paddingHorizontal: spacing.sm },
+  action: { flexGrow: 1, paddingHorizontal: spacing.sm },
 });

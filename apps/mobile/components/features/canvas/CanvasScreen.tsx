@@ -1,0 +1,165 @@
+import { type ReactNode, useState } from "react";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { describeAngles } from "@/components/features/ink/describeAngles";
+import { PlayButton } from "@/components/features/ink/PlayButton";
+import { useDemonstration } from "@/components/features/ink/useDemonstration";
+import { contentColumn, Screen, StackHeader } from "@/components/layout";
+import { IconButton } from "@/components/ui";
+import { openNewNote, openPracticeSheet } from "@/lib/links";
+import { useLayoutSize } from "@/lib/useLayoutSize";
+import { findPartStroke } from "@/practice/describeFeedback";
+import { type Exercise, getFigureGuides } from "@/practice/exercise";
+import { usePracticeSession } from "@/practice/usePracticeSession";
+import { usePreferences } from "@/settings/usePreferences";
+import { useTheme } from "@/theme/ThemeProvider";
+import { spacing } from "@/theme/tokens";
+import { AttemptFeedback } from "./AttemptFeedback";
+import { CanvasSheet } from "./CanvasSheet";
+import { type CanvasTool, CanvasToolbar } from "./CanvasToolbar";
+import { LatestNoteLine } from "./LatestNoteLine";
+
+/** The full feedback card needs this window height, and text no larger than this scale. */
+const FULL_FEEDBACK = {
+  minPortraitHeight: 720,
+  minLandscapeHeight: 360,
+  maxFontScale: 1.2,
+};
+const SIDE_PANEL_WIDTH = 350;
+
+export function CanvasScreen({ exercise }: { exercise: Exercise }): ReactNode {
+  const { colors } = useTheme();
+  const { isLeftHanded } = usePreferences();
+  const { width, height, fontScale } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const session = usePracticeSession(exercise);
+  const demonstration = useDemonstration();
+  const [hasSlantLines, setHasSlantLines] = useState(true);
+  const [sheetSize, handleSheetLayout] = useLayoutSize();
+
+  const isLandscape = width > height;
+  const minHeight = isLandscape
+    ? FULL_FEEDBACK.minLandscapeHeight
+    : FULL_FEEDBACK.minPortraitHeight;
+  const isCompact =
+    height < minHeight || fontScale > FULL_FEEDBACK.maxFontScale;
+  // The panel stands on the side away from the writing hand.
+  const landscapeDirection = isLeftHanded ? "row" : "row-reverse";
+  const noteStrokeId = findPartStroke(
+    exercise,
+    session.feedback?.partIndex ?? 0,
+  )?.id;
+  const isEmpty = session.attempts.length === 0;
+  const tools: CanvasTool[] = [
+    {
+      text: "Undo",
+      label: "Undo last stroke",
+      icon: "arrow-undo-outline",
+      isDisabled: isEmpty,
+      onPress: session.undo,
+    },
+    {
+      text: "Clear",
+      label: "Clear",
+      icon: "trash-outline",
+      isDisabled: isEmpty,
+      onPress: session.clear,
+    },
+    {
+      text: "Guide",
+      label: "Show guide",
+      icon: "eye-outline",
+      isOn: session.isGuideVisible,
+      onPress: session.toggleGuide,
+    },
+    {
+      text: "Slant",
+      label: "Show slant lines",
+      icon: "reorder-three-outline",
+      isOn: hasSlantLines,
+      onPress: () => setHasSlantLines(!hasSlantLines),
+    },
+    {
+      text: "Save note",
+      label: "Save attempt note",
+      icon: "create-outline",
+      onPress: () => openNewNote({ strokeId: noteStrokeId }),
+    },
+  ];
+
+  return (
+    <Screen>
+      <StackHeader
+        title={exercise.name}
+        subtitle={[
+          exercise.hand.name,
+          describeAngles(getFigureGuides(exercise)[session.partIndex].hand),
+        ]
+          .filter(Boolean)
+          .join(" · ")}
+        actionCount={2}
+        action={
+          <>
+            <IconButton
+              icon="print-outline"
+              label="Print a practice sheet"
+              onPress={() => openPracticeSheet({ exerciseId: exercise.id })}
+            />
+            <PlayButton demonstration={demonstration} />
+          </>
+        }
+      />
+      <LatestNoteLine strokeId={exercise.id} />
+      <View
+        style={[
+          styles.body,
+          isLandscape && { flexDirection: landscapeDirection },
+        ]}
+      >
+        <View
+          testID="canvas-frame"
+          onLayout={handleSheetLayout}
+          style={[styles.sheet, { backgroundColor: colors.canvasBackground }]}
+        >
+          {sheetSize && (
+            <CanvasSheet
+              exercise={exercise}
+              size={sheetSize}
+              session={session}
+              demonstration={demonstration}
+              hasSlantLines={hasSlantLines}
+            />
+          )}
+        </View>
+        <View
+          style={[
+            contentColumn.text,
+            styles.panel,
+            isLandscape && styles.sidePanel,
+            { paddingBottom: Math.max(insets.bottom, spacing.md) },
+          ]}
+        >
+          <AttemptFeedback
+            exercise={exercise}
+            feedback={session.feedback}
+            isGuideVisible={session.isGuideVisible}
+            isCompact={isCompact}
+          />
+          <CanvasToolbar tools={tools} />
+        </View>
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: { flex: 1 },
+  sheet: { flex: 1, overflow: "hidden" },
+  panel: { paddingTop: spacing.md, gap: spacing.md },
+  sidePanel: {
+    width: SIDE_PANEL_WIDTH,
+    maxWidth: "50%",
+    alignSelf: "flex-start",
+    paddingTop: 0,
+  },
+});
