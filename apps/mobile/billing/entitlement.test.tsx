@@ -138,3 +138,13 @@ test("Pro that expired in the background ends on foreground, offline", async () 
 
   expect(isProShown()).toBe(false);
 });
+
+test("expiry brings the coach's counter back", async () => {
+  const entitlement = createProEntitlement("monthly", addDays(new Date(), 1));
+  await renderApp("/coach", { billing: new FakeBilling({ entitlement }) });
+  expect(screen.queryByText(/questions left today/)).toBeNull();
+
+  await advanceTime(2 * DAY_MS);
+
+  expect(screen.getByText("5 of 5 questions left today")).toBeOnTheScreen();
+});

@@ -21,7 +21,7 @@ export const privacyDocument: LegalDocument = {
     {
       title: "What the server keeps",
       paragraphs: [
-        "The server does not store or log questions or replies. It holds your network address briefly, in memory, to limit how fast questions can arrive.",
+        "The server does not store or log your questions, its replies or your network address. To limit how fast questions arrive, it counts them for about a minute, in memory, against a scrambled form of that address.",
         "Whoever runs the server may connect a language model of their own to word the replies. That model then receives what your question sends.",
       ],
     },

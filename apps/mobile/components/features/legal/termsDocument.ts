@@ -1,3 +1,4 @@
+import { FREE_DAILY_QUESTION_COUNT } from "@/coach/usage";
 import type { LegalDocument } from "./LegalDocument";
 
 export const termsDocument: LegalDocument = {
@@ -7,7 +8,7 @@ export const termsDocument: LegalDocument = {
     {
       title: "What is free",
       paragraphs: [
-        `The reference, the practice canvas and the journal are free, as are 5 coach questions a day. The count starts again at midnight on your device. Offline answers count; a question that gets no answer does not.`,
+        `The reference, the practice canvas and the journal are free, as are ${FREE_DAILY_QUESTION_COUNT} coach questions a day. The count starts again at midnight on your device. Offline answers count; a question that gets no answer does not.`,
       ],
     },
     {

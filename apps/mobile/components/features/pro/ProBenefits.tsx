@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { FREE_DAILY_QUESTION_COUNT } from "@/coach/usage";
 import { IconTile, Text } from "@/components/ui";
 import { spacing } from "@/theme/tokens";
 
@@ -8,7 +9,7 @@ const BENEFITS = [
     icon: "infinite",
     tone: "accent",
     title: "Unlimited coach questions",
-    detail: `Pro lifts the limit of 5 a day.`,
+    detail: `Pro lifts the limit of ${FREE_DAILY_QUESTION_COUNT} a day.`,
   },
   {
     icon: "brush-outline",
