@@ -2,10 +2,14 @@ from collections.abc import Iterator
 
 import pytest
 from fastapi.testclient import TestClient
+from sqlalchemy import Engine
 
 from app.commands.prepare_database import prepare_database
 from app.config import Settings
+from app.db import create_database_engine
 from app.main import create_app
+from app.services.coach.knowledge import Knowledge
+from app.services.content import read_content
 from dev.databases import create_temporary_database
 
 
@@ -19,6 +23,18 @@ def settings() -> Iterator[Settings]:
         )
         prepare_database(settings)
         yield settings
+
+
+@pytest.fixture(scope="session")
+def engine(settings: Settings) -> Iterator[Engine]:
+    engine = create_database_engine(settings.database_url)
+    yield engine
+    engine.dispose()
+
+
+@pytest.fixture(scope="session")
+def knowledge(settings: Settings) -> Knowledge:
+    return Knowledge(read_content(settings.content_directory))
 
 
 @pytest.fixture(scope="session")

@@ -5,7 +5,6 @@ import { createLexicon, type Lexicon } from "./offline/createLexicon";
 import { findReference } from "./offline/findReference";
 import { type Conversation, rankAnswers } from "./offline/rankAnswers";
 import { renderReference } from "./offline/renderReference";
-import { isOnTopic } from "./offline/scoreTopic";
 import { Vocabulary } from "./offline/Vocabulary";
 
 export interface OfflineRequest {
@@ -56,7 +55,7 @@ function analyzeConversation(
       .slice(-MAX_PREVIOUS_QUESTION_COUNT)
       .reverse()
       .map(({ text }) => analyzeQuestion(text, vocabulary, lexicon))
-      .filter(({ topicScore }) => isOnTopic(topicScore, false)),
+      .filter(({ topic }) => topic === "calligraphy"),
     stroke: strokeId === null ? undefined : findStroke(strokeId),
   };
 }
@@ -75,7 +74,10 @@ export function getOfflineReply(request: OfflineRequest): OfflineReply {
   if (isThanks) return { text: coachMessages.thanksReply, strokeIds: [] };
 
   const hasContext = stroke !== undefined || previousQuestions.length > 0;
-  if (!isOnTopic(question.topicScore, hasContext)) {
+  if (
+    question.topic === "other" ||
+    (question.topic === "neutral" && !hasContext)
+  ) {
     return { text: coachMessages.redirect, strokeIds: [] };
   }
 

@@ -12,7 +12,7 @@ import {
 import SearchableMap from "minisearch/SearchableMap";
 
 /** A shorter unknown word is more often another word than a misspelling. */
-const MIN_CORRECTED_LENGTH = 5;
+const MIN_CORRECTED_LENGTH = 4;
 /** From this length, a correction may make two edits instead of one. */
 const MIN_TWO_EDIT_LENGTH = 8;
 

@@ -1,12 +1,12 @@
 import { splitWords, stemWord } from "@ductus/content";
+import { classifyTopic, type Topic } from "./classifyTopic";
 import type { Lexicon } from "./createLexicon";
-import { scoreTopic } from "./scoreTopic";
 import type { Vocabulary } from "./Vocabulary";
 
 export interface Question {
   /** In order, with stop words, after spelling correction. */
   stems: string[];
-  topicScore: number;
+  topic: Topic;
   /** The hands that the question names or implies through a tool. */
   handIds: string[];
 }
@@ -33,7 +33,7 @@ export function analyzeQuestion(
   );
   return {
     stems,
-    topicScore: scoreTopic(stems, vocabulary.answerIdsByStem, lexicon),
+    topic: classifyTopic(stems, vocabulary.answerIdsByStem, lexicon),
     handIds: findHandIds(stems, lexicon),
   };
 }

@@ -13,9 +13,10 @@ export interface Conversation {
 
 /** BM25 score below which a match rests on common words alone. */
 const MIN_SCORE = 4;
-/** BM25 score from which a question needs no history, without and with a follow-up cue. */
-const STANDALONE_SCORE = 9;
-const STANDALONE_SCORE_WITH_CUE = 18;
+/** Below this fraction of the best score, an answer is about another problem. */
+const MIN_RELATIVE_SCORE = 0.75;
+/** BM25 score from which a question needs no history despite a cue such as "it". */
+const STANDALONE_SCORE = 15;
 /** Each earlier question counts this fraction of the one after it. */
 const HISTORY_DECAY = 0.5;
 /** Lets the attached stroke's name stand in for "it" without outweighing the problem. */
@@ -35,16 +36,19 @@ export function rankAnswers(
       [splitStems(stroke?.name ?? ""), STROKE_NAME_WEIGHT],
     ];
     const handIds = questions.find((each) => each.handIds.length > 0)?.handIds;
-    return steerAnswers(index.search(query), handIds ?? [], stroke).filter(
-      ({ score }) => score >= MIN_SCORE,
+    const answers = steerAnswers(index.search(query), handIds ?? [], stroke);
+    return answers.filter(
+      ({ score }) =>
+        score >= Math.max(MIN_SCORE, MIN_RELATIVE_SCORE * answers[0].score),
     );
   };
 
   const standalone = rank([question]);
   const hasCue = lexicon.followUpCues.hasMatch(question.stems);
+  const requiredScore = hasCue ? STANDALONE_SCORE : MIN_SCORE;
   const isFollowUp =
-    previousQuestions.length > 0 &&
-    (standalone[0]?.score ?? 0) <
-      (hasCue ? STANDALONE_SCORE_WITH_CUE : STANDALONE_SCORE);
-  return isFollowUp ? rank([question, ...previousQuestions]) : standalone;
+    question.topic === "neutral" || (standalone[0]?.score ?? 0) < requiredScore;
+  return isFollowUp && previousQuestions.length > 0
+    ? rank([question, ...previousQuestions])
+    : standalone;
 }

@@ -7,7 +7,7 @@ import {
 import type { ScoredAnswer } from "./AnswerIndex";
 
 /** Score multipliers. */
-const OTHER_HAND_FACTOR = 0.7;
+const OTHER_HAND_FACTOR = 0.55;
 const UNMENTIONED_HAND_FACTOR = 0.85;
 const ATTACHED_STROKE_FACTOR = 1.15;
 

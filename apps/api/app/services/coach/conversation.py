@@ -7,7 +7,7 @@ from app.schemas.coach import MAX_QUESTION_LENGTH, CoachRequest
 from app.schemas.content import Stroke
 from app.services.coach.knowledge import Knowledge
 from app.services.coach.lexicon import Lexicon
-from app.services.coach.topic import is_on_topic, score_topic
+from app.services.coach.topic import Topic, classify_topic
 
 # How many earlier questions a follow-up can refer to.
 MAX_PREVIOUS_QUESTION_COUNT = 3
@@ -18,7 +18,7 @@ class Question:
     # In order, with stop words, after spelling correction.
     words: list[str]
     stems: list[str]
-    topic_score: float
+    topic: Topic
     # The hands that the question names or implies through a tool.
     hand_ids: set[str]
 
@@ -45,7 +45,7 @@ def analyze_question(words: list[str], knowledge: Knowledge) -> Question:
     return Question(
         words=words,
         stems=stems,
-        topic_score=score_topic(stems, knowledge),
+        topic=classify_topic(stems, knowledge),
         hand_ids=find_hand_ids(stems, knowledge.lexicon),
     )
 
@@ -76,7 +76,7 @@ def analyze_conversation(
         previous_questions=[
             previous
             for previous in previous_questions
-            if is_on_topic(previous.topic_score, has_context=False)
+            if previous.topic == "calligraphy"
         ],
         attached_hand_id=hand_id,
         stroke=knowledge.find_stroke(hand_id, attached.name) if attached else None,

@@ -8,7 +8,7 @@ from app.config import Settings
 from app.schemas.coach import MAX_MESSAGE_LENGTH, CoachRequest
 from app.services.coach.knowledge import Knowledge
 from app.services.coach.reply import RankedReply
-from app.services.coach.topic import is_on_topic, score_topic
+from app.services.coach.topic import classify_topic
 
 logger = logging.getLogger(__name__)
 
@@ -91,6 +91,7 @@ class ModelClient:
     def _is_about_calligraphy(self, text: str) -> bool:
         lexicon = self._knowledge.lexicon
         stems = lexicon.tokenizer.split_stems(text)
-        return lexicon.calligraphy_terms.has_match(stems) and is_on_topic(
-            score_topic(stems, self._knowledge), has_context=False
+        return (
+            lexicon.calligraphy_terms.has_match(stems)
+            and classify_topic(stems, self._knowledge) == "calligraphy"
         )

@@ -7,9 +7,10 @@ from app.services.coach.terms import extract_terms, extract_text_terms
 
 # BM25 score below which a match rests on common words alone.
 MIN_SCORE = 4
-# BM25 score from which a question needs no history, without and with a follow-up cue.
-STANDALONE_SCORE = 9
-STANDALONE_SCORE_WITH_CUE = 18
+# Below this fraction of the best score, an answer is about another problem.
+MIN_RELATIVE_SCORE = 0.75
+# BM25 score from which a question needs no history despite a cue such as "it".
+STANDALONE_SCORE = 15
 # Each earlier question counts this fraction of the one after it.
 HISTORY_DECAY = 0.5
 # Lets the attached stroke's name stand in for "it" without outweighing the problem.
@@ -34,13 +35,18 @@ def rank_answers(
             (each.hand_ids for each in questions if each.hand_ids), set[str]()
         )
         answers = search_answers(connection, query, hand_ids, conversation, knowledge)
-        return [answer for answer in answers if answer.score >= MIN_SCORE]
+        return [
+            answer
+            for answer in answers
+            if answer.score >= max(MIN_SCORE, MIN_RELATIVE_SCORE * answers[0].score)
+        ]
 
     question = conversation.question
     standalone = rank([question])
     best_score = standalone[0].score if standalone else 0
     has_cue = lexicon.follow_up_cues.has_match(question.stems)
-    required_score = STANDALONE_SCORE_WITH_CUE if has_cue else STANDALONE_SCORE
-    if conversation.previous_questions and best_score < required_score:
+    required_score = STANDALONE_SCORE if has_cue else MIN_SCORE
+    is_follow_up = question.topic == "neutral" or best_score < required_score
+    if is_follow_up and conversation.previous_questions:
         return rank([question, *conversation.previous_questions])
     return standalone

@@ -9,7 +9,6 @@ from app.services.coach.knowledge import Knowledge
 from app.services.coach.lexicon import Lexicon
 from app.services.coach.ranking import rank_answers
 from app.services.coach.reference import get_reference_text
-from app.services.coach.topic import is_on_topic
 
 
 @dataclass
@@ -36,7 +35,9 @@ def get_ranked_reply(
             return RankedReply(messages.thanks_reply)
 
         has_context = bool(request.stroke or conversation.previous_questions)
-        if not is_on_topic(question.topic_score, has_context=has_context):
+        if question.topic == "other" or (
+            question.topic == "neutral" and not has_context
+        ):
             return RankedReply(messages.redirect)
 
         if reference_text := get_reference_text(connection, conversation, knowledge):

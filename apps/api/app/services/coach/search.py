@@ -10,7 +10,7 @@ from app.services.coach.terms import Terms
 PAIR_WEIGHT = 0.35
 CONCEPT_WEIGHT = 0.6
 # Score multipliers.
-OTHER_HAND_FACTOR = 0.7
+OTHER_HAND_FACTOR = 0.55
 UNMENTIONED_HAND_FACTOR = 0.85
 ATTACHED_STROKE_FACTOR = 1.15
 # One more than the replies in a full history, which a retry skips.

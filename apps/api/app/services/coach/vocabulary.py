@@ -6,7 +6,7 @@ from app.schemas.content import Content
 from app.services.coach.tokenizer import Tokenizer
 
 # A shorter unknown word is more often another word than a misspelling.
-MIN_CORRECTED_LENGTH = 5
+MIN_CORRECTED_LENGTH = 4
 # From this length, a correction may make two edits instead of one.
 MIN_TWO_EDIT_LENGTH = 8
 # Bounds the index lookups that one request can cause.

@@ -1,27 +1,23 @@
 import type { Lexicon } from "./createLexicon";
 
-/** Evidence that one occurrence gives for the topic, rounded from a logistic regression. */
+/** "neutral" ("why?", "how much water?") is on topic only with a stroke or an earlier question. */
+export type Topic = "calligraphy" | "neutral" | "other";
+
+/** Evidence that one occurrence gives for calligraphy, rounded from a logistic regression. */
 const WEIGHTS = {
-  specific: 3.5,
+  specific: 4,
   related: 1,
-  unrelated: -3.5,
+  unrelated: -4.5,
   /** Each word after the first that occurs in the same answer as the others. */
-  cooccurring: 1.5,
+  cooccurring: 1.75,
   /** Each word that does not. */
-  isolated: -0.75,
+  isolated: -0.5,
   /** Added for an isolated word that the content does not contain at all. */
-  unknown: -0.75,
-  complaint: 0.75,
+  unknown: -1.5,
+  complaint: 0.5,
 };
-
-/** A question on its own needs at least one related word. */
+/** One related word and nothing against it. */
 const MIN_SCORE = 1;
-/** With an attached stroke or an earlier question, "why?" is on topic too. */
-const MIN_SCORE_WITH_CONTEXT = 0;
-
-export function isOnTopic(topicScore: number, hasContext: boolean): boolean {
-  return topicScore >= (hasContext ? MIN_SCORE_WITH_CONTEXT : MIN_SCORE);
-}
 
 /** Returns the largest number of the given sets that contain one answer. */
 function countCooccurring(answerIdSets: Set<string>[]): number {
@@ -32,11 +28,11 @@ function countCooccurring(answerIdSets: Set<string>[]): number {
   return Math.max(0, ...countsByAnswerId.values());
 }
 
-function sumEvidence(
+function classifyStems(
   stems: string[],
   answerIdsByStem: Map<string, Set<string>>,
   lexicon: Lexicon,
-): number {
+): Topic {
   const isInformative = (stem: string): boolean =>
     !lexicon.stopStems.has(stem) &&
     !lexicon.neutralStems.has(stem) &&
@@ -45,34 +41,33 @@ function sumEvidence(
   const cooccurringCount = countCooccurring(
     informativeStems.flatMap((stem) => answerIdsByStem.get(stem) ?? []),
   );
+  const isolatedCount = informativeStems.length - cooccurringCount;
   const unknownStems = lexicon.topicWords
     .removeMatches(stems)
     .filter((stem) => isInformative(stem) && !answerIdsByStem.has(stem));
   const listedScore = lexicon.topicWords
     .findMatches(stems)
     .reduce((total, { values }) => total + WEIGHTS[values[0]], 0);
-  return (
+  const score =
     listedScore +
     WEIGHTS.cooccurring * Math.max(0, cooccurringCount - 1) +
-    WEIGHTS.isolated * (informativeStems.length - cooccurringCount) +
+    WEIGHTS.isolated * isolatedCount +
     WEIGHTS.unknown * unknownStems.length +
-    (lexicon.complaintCues.hasMatch(stems) ? WEIGHTS.complaint : 0)
-  );
+    (lexicon.complaintCues.hasMatch(stems) ? WEIGHTS.complaint : 0);
+  if (score >= MIN_SCORE) return "calligraphy";
+  return score >= 0 && isolatedCount === 0 ? "neutral" : "other";
 }
 
-/** Returns the evidence that a question is about calligraphy. */
-export function scoreTopic(
+export function classifyTopic(
   stems: string[],
   answerIdsByStem: Map<string, Set<string>>,
   lexicon: Lexicon,
-): number {
-  if (lexicon.overrideCues.hasMatch(stems)) return -Infinity;
+): Topic {
+  if (lexicon.overrideCues.hasMatch(stems)) return "other";
   // "My ovals look like jelly beans" is not a question about beans.
   const [simile] = lexicon.simileCues.findMatches(stems);
-  const readings = simile
-    ? [stems, stems.slice(0, simile.startIndex)]
-    : [stems];
-  return Math.max(
-    ...readings.map((each) => sumEvidence(each, answerIdsByStem, lexicon)),
-  );
+  const subject = stems.slice(0, simile?.startIndex ?? 0);
+  return classifyStems(subject, answerIdsByStem, lexicon) === "calligraphy"
+    ? "calligraphy"
+    : classifyStems(stems, answerIdsByStem, lexicon);
 }
