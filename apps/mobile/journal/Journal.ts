@@ -24,7 +24,8 @@ function indexNote(note: JournalNote): IndexedNote {
     findStroke(note.strokeId)?.nativeName,
     findHand(note.handId)?.nativeName,
   ].join(" ");
-  return { ...note, searchText: normalizeSearchText(text) };
+  // With the spread first, `npm run bench` measures a search at twice the time.
+  return { searchText: normalizeSearchText(text), ...note };
 }
 
 function compareNewestFirst(first: JournalNote, second: JournalNote): number {
