@@ -1,5 +1,7 @@
 import type { Bounds } from "../geometry/bounds";
 import { formatPolyline } from "../geometry/formatPolyline";
+import type { Point } from "../geometry/point";
+import { clamp } from "../geometry/scalar";
 import { getShear } from "../guide/sampleGuide";
 import type { SheetTransform } from "../guide/types";
 import { formatPolygon } from "../ink/sweepTip";
@@ -21,8 +23,16 @@ export interface GridLines {
   measurePath: string;
 }
 
-/** The distance between slant lines, in units. */
-const SLANT_SPACING = 0.5;
+export interface GridOptions {
+  /** The distance between slant lines, in units. */
+  slantSpacing?: number;
+  /** The left edge of the ladder, which is at most two nib widths wide. Defaults to `bounds.minX`. */
+  measureX?: number;
+}
+
+const DEFAULT_SLANT_SPACING = 0.5;
+/** In output units. Absorbs the rounding error in the shear of an upright hand, which is not exactly 0. */
+const CLIP_TOLERANCE = 1e-6;
 
 function formatLine(x1: number, y1: number, x2: number, y2: number): string {
   return formatPolyline([
@@ -33,27 +43,37 @@ function formatLine(x1: number, y1: number, x2: number, y2: number): string {
 
 function buildSlantPath(
   slantDeg: number,
+  slantSpacing: number,
   transform: SheetTransform,
   bounds: Bounds,
 ): string {
   const shear = getShear(slantDeg);
   const topShift = (transform.baselineY - bounds.minY) * shear;
   const bottomShift = (transform.baselineY - bounds.maxY) * shear;
-  const spacing = SLANT_SPACING * transform.unitSize;
+  const spacing = slantSpacing * transform.unitSize;
   const firstX = bounds.minX - Math.max(topShift, bottomShift);
   const lastX = bounds.maxX - Math.min(topShift, bottomShift);
+  /** Moves an end that lies beside `bounds` along its line to that side. */
+  const clipEnd = (x: number, y: number): Point => {
+    const clippedX = clamp(x, bounds.minX, bounds.maxX);
+    const isInside = Math.abs(x - clippedX) < CLIP_TOLERANCE;
+    return { x: clippedX, y: isInside ? y : y + (x - clippedX) / shear };
+  };
   let path = "";
   // One line passes through the origin, where most guides start.
   const alignedX =
     transform.originX +
     Math.ceil((firstX - transform.originX) / spacing) * spacing;
   for (let x = alignedX; x <= lastX; x += spacing) {
-    path += formatLine(x + topShift, bounds.minY, x + bottomShift, bounds.maxY);
+    path += formatPolyline([
+      clipEnd(x + topShift, bounds.minY),
+      clipEnd(x + bottomShift, bounds.maxY),
+    ]);
   }
   return path;
 }
 
-/** Stacks nib-width squares, or reed dots corner to corner, through the body at the left edge. */
+/** Stacks nib-width squares, or reed dots corner to corner, through the body. */
 function buildMeasurePath(
   hand: HandMetrics,
   transform: SheetTransform,
@@ -116,14 +136,17 @@ function buildSquareGrid({
   };
 }
 
-/** Returns the ruling of `hand` across `bounds`. Slant lines can extend past its sides. */
+/** Returns the ruling of `hand` across `bounds`. A square grid is one square at the origin. */
 export function buildGridLines(
   hand: HandMetrics,
   transform: SheetTransform,
   bounds: Bounds,
+  options: GridOptions = {},
 ): GridLines {
   if (hand.gridType === "square") return buildSquareGrid(transform);
 
+  const { slantSpacing = DEFAULT_SLANT_SPACING, measureX = bounds.minX } =
+    options;
   const heights: [RuleName, number][] = [
     ["waistline", 1],
     ["baseline", 0],
@@ -147,7 +170,7 @@ export function buildGridLines(
     rules,
     mainPath: formatRules(rules.filter(({ name }) => isMain(name))),
     secondaryPath: formatRules(rules.filter(({ name }) => !isMain(name))),
-    slantPath: buildSlantPath(hand.slantDeg, transform, bounds),
-    measurePath: buildMeasurePath(hand, transform, bounds.minX),
+    slantPath: buildSlantPath(hand.slantDeg, slantSpacing, transform, bounds),
+    measurePath: buildMeasurePath(hand, transform, measureX),
   };
 }
