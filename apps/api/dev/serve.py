@@ -5,7 +5,7 @@ import sys
 import uvicorn
 from fastapi.middleware.cors import CORSMiddleware
 from sqlalchemy import make_url
-from sqlalchemy.exc import OperationalError
+from sqlalchemy.exc import DBAPIError
 
 from app.commands.prepare_database import prepare_database
 from app.config import Settings
@@ -39,10 +39,11 @@ def main() -> None:
                 serve(settings.model_copy(update={"database_url": database_url}))
         else:
             serve(settings)
-    except OperationalError:
+    except DBAPIError as error:
+        reason = str(error.orig).splitlines()[0]
         sys.exit(
-            f"Cannot connect to PostgreSQL at {make_url(settings.database_url)}: "
-            "start it, or set DATABASE_URL=postgresql://USER:PASSWORD@HOST:PORT/ductus."
+            f"Cannot use PostgreSQL at {make_url(settings.database_url)} ({reason}). "
+            "Start it, or set DATABASE_URL=postgresql://USER:PASSWORD@HOST:PORT/ductus."
             " Until then the coach answers offline."
         )
 

@@ -12,9 +12,9 @@ Topic = Literal["calligraphy", "neutral", "other"]
 WEIGHTS = {
     "specific": 4,
     "related": 1,
-    "unrelated": -4.5,
+    "unrelated": -6,
     # Each word after the first that occurs in the same answer as the others.
-    "cooccurring": 1.75,
+    "cooccurring": 1.5,
     # Each word that does not.
     "isolated": -0.5,
     # Added for an isolated word that the content does not contain at all.
