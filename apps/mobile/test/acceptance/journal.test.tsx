@@ -1,4 +1,4 @@
-import { screen } from "expo-router/testing-library";
+import { fireEvent, screen } from "expo-router/testing-library";
 import {
   getNoteLabels,
   pressButton,
@@ -32,7 +32,8 @@ test("Save is disabled until a note has text, and the saved note tops the journa
 
   await pressButton("Save");
   await pressButton("Back");
-  await pressButton("Journal");
+  fireEvent.press(screen.getByLabelText("Journal"));
+  await advanceTime();
   expect(getNoteLabels()).toEqual([
     "Shade, Copperplate, Release before the baseline",
     "Shade, Copperplate, An earlier note",
