@@ -35,7 +35,7 @@ export function getCachedExchanges(queryClient: QueryClient): Exchange[] {
   return queryClient.getQueryData(historyQuery.queryKey)?.exchanges ?? [];
 }
 
-function cacheWithout(
+function replaceCachedExchanges(
   queryClient: QueryClient,
   questionIds: readonly string[],
   appended: readonly Exchange[] = [],
@@ -55,7 +55,7 @@ export function cacheExchange(
   queryClient: QueryClient,
   exchange: Exchange,
 ): void {
-  cacheWithout(queryClient, [exchange.question.id], [exchange]);
+  replaceCachedExchanges(queryClient, [exchange.question.id], [exchange]);
 }
 
 export function writeExchange(exchange: Exchange): Promise<void> {
@@ -69,7 +69,7 @@ async function removeExchanges(
   const questionIds = exchanges.map(({ question }) => question.id);
   if (questionIds.length === 0) return;
   await store.remove(questionIds);
-  cacheWithout(queryClient, questionIds);
+  replaceCachedExchanges(queryClient, questionIds);
 }
 
 export function pruneHistory(queryClient: QueryClient): Promise<void> {

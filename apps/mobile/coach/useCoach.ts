@@ -21,8 +21,8 @@ export interface Coach {
   /** True when the latest send was refused by today's limit. */
   isSendRefused: boolean;
   isBusy: boolean;
-  ask(input: QuestionInput): SendResult;
-  reload(): void;
+  askQuestion(input: QuestionInput): SendResult;
+  retryLoad(): void;
 }
 
 export function useCoach(): Coach {
@@ -38,7 +38,7 @@ export function useCoach(): Coach {
     history.isSuccess && usage.isSuccess && entitlement.isSuccess;
 
   // Reads the clock and the cache, either of which can be ahead of the last render.
-  const ask = (input: QuestionInput): SendResult => {
+  const askQuestion = (input: QuestionInput): SendResult => {
     if (!isLoaded || hasPendingQuestion(getCachedExchanges(queryClient)))
       return "busy";
     const now = new Date();
@@ -61,8 +61,8 @@ export function useCoach(): Coach {
       : getRemainingQuestionCount(usage.data ?? [], todayKey),
     isSendRefused: refusal?.dayKey === todayKey,
     isBusy: !isLoaded || hasPendingQuestion(history.data.exchanges),
-    ask,
-    reload: () => {
+    askQuestion,
+    retryLoad: () => {
       history.refetch();
       usage.refetch();
     },

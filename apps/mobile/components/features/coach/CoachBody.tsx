@@ -32,7 +32,7 @@ export function CoachBody({
         <StateMessage
           title="Your questions could not be opened"
           message="They are still on this device."
-          action={{ label: "Try again", onPress: coach.reload }}
+          action={{ label: "Try again", onPress: coach.retryLoad }}
         />
       </ScrollContent>
     );

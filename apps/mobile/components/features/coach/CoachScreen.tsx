@@ -29,7 +29,7 @@ export function CoachScreen({ prefill }: { prefill: DraftPrefill }): ReactNode {
     // iOS commits a pending autocorrection on blur, so the field is cleared first.
     requestAnimationFrame(Keyboard.dismiss);
     scroll.scrollToEnd();
-    return coach.ask(input);
+    return coach.askQuestion(input);
   };
   const sendDraft = (): void => {
     if (askQuestion({ text: draft.text, strokeId }) === "accepted")

@@ -65,6 +65,7 @@ export function Composer({ draft, isBusy, onSend }: ComposerProps): ReactNode {
           multiline
           returnKeyType="send"
           submitBehavior="blurAndSubmit"
+          // react-native-web reads only this older name for submitBehavior.
           blurOnSubmit
           value={text}
           isInvalid={remainingLength < 0}
