@@ -19,7 +19,7 @@ const X_HEIGHTS_MM = [
   2, 2.5, 3, 3.5, 4, 4.5, 5, 5.5, 6, 7, 8, 9, 10, 11, 12, 14, 16,
 ];
 /** At 60 mm a row still holds an exemplar, a copy and a blank square. */
-const SQUARE_SIDES_MM = [20, 25, 30, 35, 40, 45, 50, 55, 60];
+const SQUARE_SIDES_MM = [25, 30, 35, 40, 45, 50, 55, 60];
 
 /** Sizes range from the default divided by this factor to the default multiplied by it. */
 const RANGE_FACTOR = 2;
