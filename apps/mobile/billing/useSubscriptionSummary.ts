@@ -12,6 +12,6 @@ export function useSubscriptionSummary(): string | null {
   const { plan, expiresAt } = entitlement;
   const planName = plan ? `${PLAN_LABELS[plan].name} plan` : "Subscribed";
   return expiresAt
-    ? `${planName}, paid until ${format(new Date(expiresAt), "d MMMM yyyy")}`
+    ? `${planName}, paid until ${format(new Date(expiresAt), "d MMM yyyy")}`
     : planName;
 }

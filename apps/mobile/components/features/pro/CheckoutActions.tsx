@@ -17,13 +17,17 @@ export function CheckoutActions({
 }: CheckoutActionsProps): ReactNode {
   const isRestoring = pendingRequest === "restore";
   return (
-    <ProFooter>
-      {result && "message" in result && (
-        <Notice
-          message={result.message}
-          tone={result.status === "error" ? "accent" : "neutral"}
-        />
-      )}
+    <ProFooter
+      notice={
+        result &&
+        "message" in result && (
+          <Notice
+            message={result.message}
+            tone={result.status === "error" ? "accent" : "neutral"}
+          />
+        )
+      }
+    >
       <View style={styles.buttons}>
         <View style={styles.mainButton}>{children}</View>
         <Button

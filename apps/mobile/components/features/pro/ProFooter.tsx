@@ -3,10 +3,16 @@ import { StyleSheet, View } from "react-native";
 import { LegalLinks } from "@/components/features/legal/LegalLinks";
 import { spacing } from "@/theme/tokens";
 
+interface ProFooterProps {
+  notice?: ReactNode;
+  children: ReactNode;
+}
+
 /** The legal links, then the buttons. It scrolls with the page, so Buy never shows before the terms. */
-export function ProFooter({ children }: { children: ReactNode }): ReactNode {
+export function ProFooter({ notice, children }: ProFooterProps): ReactNode {
   return (
     <View style={styles.footer}>
+      {notice}
       <LegalLinks />
       {children}
     </View>

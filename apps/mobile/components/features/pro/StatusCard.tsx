@@ -1,7 +1,9 @@
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { Card, Text } from "@/components/ui";
-import { spacing } from "@/theme/tokens";
+
+/** The height of the plans and their terms, in points, so that the page stays still when they load. */
+const MIN_HEIGHT = 186;
 
 interface StatusCardProps {
   icon: ReactNode;
@@ -31,6 +33,10 @@ export function StatusCard({
 }
 
 const styles = StyleSheet.create({
-  card: { alignItems: "center", paddingVertical: spacing.xl },
+  card: {
+    minHeight: MIN_HEIGHT,
+    alignItems: "center",
+    justifyContent: "center",
+  },
   text: { textAlign: "center" },
 });
