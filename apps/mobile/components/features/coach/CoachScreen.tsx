@@ -7,6 +7,7 @@ import { type Coach, type SendResult, useCoach } from "@/coach/useCoach";
 import { useDraft } from "@/coach/useDraft";
 import type { DraftPrefill } from "@/coach/useDraftPrefill";
 import { Screen, TabHeader } from "@/components/layout";
+import { Divider } from "@/components/ui";
 import { CoachBody } from "./CoachBody";
 import { Composer } from "./Composer";
 import { useReplyAnnouncement } from "./useReplyAnnouncement";
@@ -47,6 +48,7 @@ export function CoachScreen({ prefill }: { prefill: DraftPrefill }): ReactNode {
           attachedStrokeId={strokeId}
           onAsk={askQuestion}
         />
+        <Divider />
         <Composer draft={draft} isBusy={coach.isBusy} onSend={sendDraft} />
       </KeyboardAvoidingView>
     </Screen>

@@ -109,8 +109,7 @@ export function Composer({ draft, isBusy, onSend }: ComposerProps): ReactNode {
 const styles = StyleSheet.create({
   composer: {
     gap: spacing.xs,
-    paddingTop: spacing.xs,
-    paddingBottom: spacing.md,
+    paddingVertical: spacing.sm,
   },
   attachment: { alignItems: "flex-start" },
   row: { flexDirection: "row", alignItems: "flex-end", gap: spacing.sm },

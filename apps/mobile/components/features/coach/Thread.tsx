@@ -66,7 +66,9 @@ export function Thread({
         <View
           key={newest.id}
           style={styles.row}
-          onLayout={(event) => scroll.onNewestLayout(newest.id, event)}
+          onLayout={(event) => {
+            if (newest.role === "coach") scroll.onReplyLayout(newest.id, event);
+          }}
         >
           {renderMessage(newest)}
           {newest.status === "sending" && <PendingReply />}

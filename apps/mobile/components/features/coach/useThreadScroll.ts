@@ -8,13 +8,13 @@ const QUESTION_PREVIEW_HEIGHT = 64;
 export interface ThreadScroll {
   listRef: RefObject<FlatList<CoachMessage> | null>;
   onViewportLayout(event: LayoutChangeEvent): void;
-  onNewestLayout(messageId: string, event: LayoutChangeEvent): void;
+  onReplyLayout(messageId: string, event: LayoutChangeEvent): void;
   stopFollowing(): void;
   scrollToEnd(): void;
 }
 
 /**
- * Keeps the start of the newest message in view until the learner scrolls.
+ * Keeps the start of the newest reply in view until the learner scrolls.
  * The list is inverted: offset 0 shows the end of the thread.
  */
 export function useThreadScroll(): ThreadScroll {
@@ -23,7 +23,7 @@ export function useThreadScroll(): ThreadScroll {
   const newest = useRef({ messageId: "", height: 0 });
   const isFollowing = useRef(true);
 
-  const scrollToNewest = (): void => {
+  const scrollToReply = (): void => {
     if (!isFollowing.current || viewportHeight.current === 0) return;
     const overflow =
       newest.current.height + QUESTION_PREVIEW_HEIGHT - viewportHeight.current;
@@ -41,13 +41,13 @@ export function useThreadScroll(): ThreadScroll {
       // A reply often arrives while the keyboard is still closing.
       const hasGrown = layout.height > viewportHeight.current;
       viewportHeight.current = layout.height;
-      if (hasGrown) scrollToNewest();
+      if (hasGrown) scrollToReply();
     },
-    onNewestLayout(messageId, { nativeEvent: { layout } }) {
+    onReplyLayout(messageId, { nativeEvent: { layout } }) {
       if (layout.height === 0) return;
       if (messageId !== newest.current.messageId) isFollowing.current = true;
       newest.current = { messageId, height: layout.height };
-      scrollToNewest();
+      scrollToReply();
     },
     stopFollowing() {
       isFollowing.current = false;
