@@ -10,7 +10,7 @@ import { MIN_TOUCH_SIZE, spacing } from "@/theme/tokens";
 
 /** The length counter appears this many characters before the limit. */
 const LENGTH_WARNING_THRESHOLD = 50;
-/** About five lines, in points; a longer question scrolls, leaving room for the keyboard. */
+/** About four lines, in points; a longer question scrolls, leaving room for the keyboard. */
 const MAX_FIELD_HEIGHT = 120;
 
 interface ComposerProps {
@@ -114,7 +114,7 @@ const styles = StyleSheet.create({
   attachment: { alignItems: "flex-start" },
   row: { flexDirection: "row", alignItems: "flex-end", gap: spacing.sm },
   field: { flex: 1, alignItems: "flex-end" },
-  input: { maxHeight: MAX_FIELD_HEIGHT },
+  input: { maxHeight: MAX_FIELD_HEIGHT, lineHeight: 22 },
   done: {
     minHeight: MIN_TOUCH_SIZE + spacing.xxs,
     justifyContent: "center",
