@@ -24,8 +24,8 @@ function indexNote(note: JournalNote): IndexedNote {
     findStroke(note.strokeId)?.nativeName,
     findHand(note.handId)?.nativeName,
   ].join(" ");
-  // With the spread first, `npm run bench` measures a search at twice the time.
-  return { searchText: normalizeSearchText(text), ...note };
+  // With an object spread, `npm run bench` measures a search at twice the time.
+  return Object.assign({}, note, { searchText: normalizeSearchText(text) });
 }
 
 function compareNewestFirst(first: JournalNote, second: JournalNote): number {

@@ -11,6 +11,8 @@ interface JournalView {
   setSegment: (segment: JournalSegment) => void;
   filter: NoteFilter;
   setFilter: (filter: NoteFilter) => void;
+  /** For the list to scroll to. Passed down, so that the list never sees it before the notes and filter that show it. */
+  target: JournalTarget | null;
 }
 
 function getTargetFilter(
@@ -42,5 +44,5 @@ export function useJournalView(notes: readonly IndexedNote[]): JournalView {
     setSegment("notes");
     setFilter(getTargetFilter(target, filter, notes));
   }
-  return { segment, setSegment, filter, setFilter };
+  return { segment, setSegment, filter, setFilter, target };
 }

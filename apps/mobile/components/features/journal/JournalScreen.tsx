@@ -20,11 +20,13 @@ const SEGMENTS = [
 export function JournalScreen(): ReactNode {
   const query = useQuery(journalQuery);
   const notes = query.data?.notes ?? [];
-  const { segment, setSegment, filter, setFilter } = useJournalView(notes);
+  const { segment, setSegment, filter, setFilter, target } =
+    useJournalView(notes);
   const notesView = query.data ? (
     <NotesView
       journal={query.data}
       filter={filter}
+      target={target}
       onFilterChange={setFilter}
     />
   ) : (

@@ -5,6 +5,7 @@ import { Text } from "@/components/ui";
 import { buildNoteRows, type NoteRow } from "@/journal/buildNoteRows";
 import { formatRelativeDay } from "@/journal/formatDay";
 import type { JournalNote } from "@/journal/JournalNote";
+import type { JournalTarget } from "@/journal/useJournalTarget";
 import { useLayoutSize } from "@/lib/useLayoutSize";
 import { useTodayKey } from "@/lib/useTodayKey";
 import { spacing } from "@/theme/tokens";
@@ -17,6 +18,7 @@ const WINDOW_SIZE = 7;
 
 interface NoteListProps {
   notes: readonly JournalNote[];
+  target: JournalTarget | null;
   /** Scrolls with the notes. */
   header: ReactNode;
   emptyState: ReactElement;
@@ -24,6 +26,7 @@ interface NoteListProps {
 
 export function NoteList({
   notes,
+  target,
   header,
   emptyState,
 }: NoteListProps): ReactNode {
@@ -31,7 +34,7 @@ export function NoteList({
   const { headingHeight, cardHeight } = useNoteRowHeights();
   const [headerSize, handleHeaderLayout] = useLayoutSize();
   const rows = useMemo(() => buildNoteRows(notes), [notes]);
-  const listRef = useScrollToTarget(rows, headerSize !== null);
+  const listRef = useScrollToTarget(target, rows, headerSize !== null);
 
   const renderRow = ({ note, hasHeading }: NoteRow): ReactElement => (
     <View style={styles.row}>

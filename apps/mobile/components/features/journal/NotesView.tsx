@@ -11,6 +11,7 @@ import {
   type NoteFilter,
 } from "@/journal/filterNotes";
 import type { Journal } from "@/journal/Journal";
+import type { JournalTarget } from "@/journal/useJournalTarget";
 import { spacing } from "@/theme/tokens";
 import { FilterBar } from "./FilterBar";
 import { type FilterKind, FilterSheets } from "./FilterSheets";
@@ -20,12 +21,14 @@ import { NoteList } from "./NoteList";
 interface NotesViewProps {
   journal: Journal;
   filter: NoteFilter;
+  target: JournalTarget | null;
   onFilterChange: (filter: NoteFilter) => void;
 }
 
 export function NotesView({
   journal: { notes, unreadableCount },
   filter,
+  target,
   onFilterChange,
 }: NotesViewProps): ReactNode {
   const [openKind, setOpenKind] = useState<FilterKind | null>(null);
@@ -60,6 +63,7 @@ export function NotesView({
     <>
       <NoteList
         notes={matchingNotes}
+        target={target}
         header={
           <View style={styles.header}>
             {unreadableNotice}

@@ -3,17 +3,17 @@ import { type RefObject, useEffect, useRef } from "react";
 import type { FlatList } from "react-native";
 import type { NoteRow } from "@/journal/buildNoteRows";
 import {
-  useJournalTarget,
+  type JournalTarget,
   useSetJournalTarget,
 } from "@/journal/useJournalTarget";
 
-/** Returns the list's ref. Once the list is visible, scrolls it to the journal's target and clears the target. */
+/** Returns the list's ref. Once the list is visible, scrolls it to `target` and clears the target. */
 export function useScrollToTarget(
+  target: JournalTarget | null,
   rows: readonly NoteRow[],
   hasLayout: boolean,
 ): RefObject<FlatList<NoteRow> | null> {
   const listRef = useRef<FlatList<NoteRow>>(null);
-  const target = useJournalTarget();
   const setTarget = useSetJournalTarget();
   const isVisible = useIsFocused() && hasLayout;
   useEffect(() => {
