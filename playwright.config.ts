@@ -17,6 +17,7 @@ export default defineConfig({
     { name: "timings", testMatch: "*.timings.ts" },
   ],
   use: {
+    actionTimeout: 20_000,
     baseURL: PREVIEW_URL,
     viewport: { width: 390, height: 844 },
     launchOptions: {

@@ -1,8 +1,6 @@
-import { randomUUID } from "node:crypto";
 import { readFile } from "node:fs/promises";
 import { expect, type Locator, type Page, test } from "@playwright/test";
-
-const DAY_MS = 24 * 60 * 60 * 1000;
+import { createNotes, storeRecords } from "./storedData";
 
 function getButton(page: Page, name: string | RegExp): Locator {
   return page.getByRole("button", { name, exact: true });
@@ -12,30 +10,8 @@ function getFocusField(page: Page): Locator {
   return page.getByRole("textbox", { name: "Focus next time" });
 }
 
-/** Opens the Journal with notes "Entry 0." and onward, two a day, newest first. */
 async function openJournal(page: Page, noteCount: number): Promise<void> {
-  const notes = Array.from({ length: noteCount }, (_, index) => {
-    const timestamp = new Date(
-      Date.UTC(2025, 0) - (index * DAY_MS) / 2,
-    ).toISOString();
-    return {
-      id: randomUUID(),
-      strokeId: "copperplate-shade",
-      handId: "copperplate",
-      focusText: `Entry ${index}.`,
-      rating: null,
-      practiceDate: timestamp.slice(0, 10),
-      createdAt: timestamp,
-      updatedAt: timestamp,
-    };
-  });
-  await page.addInitScript((values) => {
-    for (const value of values)
-      localStorage.setItem(
-        `ductus/note/${value.id}`,
-        JSON.stringify({ formatVersion: 1, value }),
-      );
-  }, notes);
+  await storeRecords(page, createNotes(noteCount));
   await page.goto("/journal");
 }
 

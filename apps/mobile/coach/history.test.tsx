@@ -1,10 +1,10 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { fireEvent, screen } from "expo-router/testing-library";
 import { createQueryClient } from "@/storage/createQueryClient";
-import { askQuestion, pressButton, storeExchanges } from "@/test/coachHelpers";
+import { askQuestion, storeExchanges } from "@/test/coachHelpers";
 import { CANNED_REPLY, FakeCoachClient } from "@/test/FakeCoachClient";
 import fixture from "@/test/fixtures/coach-v1.json";
-import { advanceTime, renderApp } from "@/test/renderApp";
+import { advanceTime, pressButton, renderApp } from "@/test/renderApp";
 import { historyQuery, MAX_EXCHANGE_COUNT } from "./history";
 
 async function readStoredQuestions(): Promise<string[]> {

@@ -62,21 +62,19 @@ export function writeExchange(exchange: Exchange): Promise<void> {
   return store.write(exchange.question.id, exchange);
 }
 
-async function removeExchanges(
-  queryClient: QueryClient,
-  exchanges: readonly Exchange[],
-): Promise<void> {
-  const questionIds = exchanges.map(({ question }) => question.id);
+export async function pruneHistory(queryClient: QueryClient): Promise<void> {
+  const questionIds = getCachedExchanges(queryClient)
+    .slice(0, -MAX_EXCHANGE_COUNT)
+    .map(({ question }) => question.id);
   if (questionIds.length === 0) return;
   await store.remove(questionIds);
   replaceCachedExchanges(queryClient, questionIds);
 }
 
-export function pruneHistory(queryClient: QueryClient): Promise<void> {
-  const exchanges = getCachedExchanges(queryClient);
-  return removeExchanges(queryClient, exchanges.slice(0, -MAX_EXCHANGE_COUNT));
-}
-
-export function clearHistory(queryClient: QueryClient): Promise<void> {
-  return removeExchanges(queryClient, getCachedExchanges(queryClient));
+export async function clearHistory(queryClient: QueryClient): Promise<void> {
+  await store.removeAll();
+  queryClient.setQueryData(historyQuery.queryKey, {
+    exchanges: [],
+    unreadableCount: 0,
+  });
 }

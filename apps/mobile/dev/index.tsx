@@ -7,6 +7,7 @@ import { deviceServices } from "../services/deviceServices";
 import type { Services } from "../services/ServicesContext";
 import { browserServices } from "./browserServices";
 import { FakeBilling } from "./FakeBilling";
+import { prepareBrowser } from "./prepareBrowser";
 
 const DEV_API_PORT = 8000;
 
@@ -15,8 +16,11 @@ const apiUrl =
   process.env.EXPO_PUBLIC_API_URL ??
   `http://${window.location.hostname}:${DEV_API_PORT}`;
 
+const isBrowser = Platform.OS === "web";
+if (isBrowser) prepareBrowser();
+
 const services: Services = {
-  ...(Platform.OS === "web" ? browserServices : deviceServices),
+  ...(isBrowser ? browserServices : deviceServices),
   billing: new FakeBilling(),
   coachClient: createHttpCoachClient(apiUrl),
 };

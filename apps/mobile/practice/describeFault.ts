@@ -92,21 +92,21 @@ export function describeFault(
     case "widthDeviation":
       return isPositive
         ? {
-            label: "Narrower",
+            label: "Make it narrower",
             message: `It is ${percent} too wide. Draw the sides closer together.`,
           }
         : {
-            label: "Wider",
+            label: "Make it wider",
             message: `It is ${percent} too narrow. Give it more room from side to side.`,
           };
     case "heightDeviation":
       return isPositive
         ? {
-            label: "Shorter",
+            label: "Make it shorter",
             message: `It is ${percent} too tall. Let the lines set its height.`,
           }
         : {
-            label: "Taller",
+            label: "Make it taller",
             message: `It is ${percent} too short. Reach for its full height.`,
           };
     case "slantDeviation":

@@ -8,8 +8,8 @@ export const TOOL_NAMES: Record<Hand["tool"], string> = {
   reed: "Reed",
 };
 
-export function describeHand(hand: Hand): string {
-  return `${TOOL_NAMES[hand.tool]} · ${formatCount(getHandStrokes(hand.id).length, "stroke")}`;
+export function describeHand(hand: Hand, separator = " · "): string {
+  return `${TOOL_NAMES[hand.tool]}${separator}${formatCount(getHandStrokes(hand.id).length, "stroke")}`;
 }
 
 export interface HandMeasure {

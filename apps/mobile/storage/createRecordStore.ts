@@ -18,6 +18,8 @@ export interface RecordStore<Value> {
   readAll(): Promise<StoredRecords<Value>>;
   write(id: string, value: Value): Promise<void>;
   remove(ids: readonly string[]): Promise<void>;
+  /** Removes unreadable records too. */
+  removeAll(): Promise<void>;
 }
 
 export function createRecordStore<Value>(
@@ -26,6 +28,8 @@ export function createRecordStore<Value>(
 ): RecordStore<Value> {
   const prefix = `ductus/${name}/`;
   const codec = createRecordCodec(valueSchema);
+  const readKeys = async (): Promise<string[]> =>
+    (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix));
 
   return {
     async read(id) {
@@ -34,9 +38,7 @@ export function createRecordStore<Value>(
     },
 
     async readAll() {
-      const keys = (await AsyncStorage.getAllKeys()).filter((key) =>
-        key.startsWith(prefix),
-      );
+      const keys = await readKeys();
       const result: StoredRecords<Value> = { values: [], unreadableCount: 0 };
       for (let start = 0; start < keys.length; start += READ_BATCH_SIZE) {
         const batchKeys = keys.slice(start, start + READ_BATCH_SIZE);
@@ -57,6 +59,10 @@ export function createRecordStore<Value>(
 
     async remove(ids) {
       await AsyncStorage.multiRemove(ids.map((id) => prefix + id));
+    },
+
+    async removeAll() {
+      await AsyncStorage.multiRemove(await readKeys());
     },
   };
 }

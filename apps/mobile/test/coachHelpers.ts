@@ -6,15 +6,10 @@ import {
 } from "@/coach/exchange";
 import { writeExchange } from "@/coach/history";
 import { CANNED_REPLY } from "./FakeCoachClient";
-import { advanceTime } from "./renderApp";
+import { pressButton } from "./renderApp";
 
 export function getQuestionField(): ReturnType<typeof screen.getByLabelText> {
   return screen.getByLabelText("Your question");
-}
-
-export async function pressButton(name: string | RegExp): Promise<void> {
-  fireEvent.press(screen.getByRole("button", { name }));
-  await advanceTime();
 }
 
 export async function askQuestion(text: string): Promise<void> {

@@ -51,11 +51,6 @@ afterEach(() => {
   for (const endFault of faultCleanups.splice(0)) endFault();
 });
 
-export async function pressButton(name: string | RegExp): Promise<void> {
-  fireEvent.press(screen.getByRole("button", { name }));
-  await advanceTime();
-}
-
 export function typeFocusText(text: string): void {
   fireEvent.changeText(screen.getByLabelText("Focus next time"), text);
 }

@@ -1,5 +1,10 @@
 import { join } from "node:path";
-import { act, renderRouter } from "expo-router/testing-library";
+import {
+  act,
+  fireEvent,
+  renderRouter,
+  screen,
+} from "expo-router/testing-library";
 import { AppState, type AppStateStatus } from "react-native";
 import { AppProviders } from "@/AppProviders";
 import { storelessBilling } from "@/billing/storelessBilling";
@@ -14,6 +19,11 @@ const appStateListeners = new Set<(status: AppStateStatus) => void>();
 /** Advances the fake clock, running timers and the promises between them. */
 export async function advanceTime(durationMs = SETTLE_TIME_MS): Promise<void> {
   await act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+export async function pressButton(name: string | RegExp): Promise<void> {
+  fireEvent.press(screen.getByRole("button", { name }));
+  await advanceTime();
 }
 
 export async function setAppState(status: AppStateStatus): Promise<void> {

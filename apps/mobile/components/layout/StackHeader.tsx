@@ -21,14 +21,14 @@ export function StackHeader({
   actionCount = 1,
   onClose,
 }: StackHeaderProps): ReactNode {
-  // Equal sides keep the title centered.
+  // Equal sides keep the title centered, unless it needs the room.
   const sideStyle = {
     flexDirection: "row",
-    minWidth: MIN_TOUCH_SIZE * actionCount,
+    width: MIN_TOUCH_SIZE * actionCount,
   } as const;
   return (
     <View style={styles.header}>
-      <View style={sideStyle}>
+      <View style={[sideStyle, styles.leading]}>
         {onClose ? (
           <IconButton icon="close" label="Close" onPress={onClose} />
         ) : (
@@ -67,5 +67,6 @@ const styles = StyleSheet.create({
     alignItems: "center",
     paddingHorizontal: spacing.sm,
   },
-  titles: { flex: 1, alignItems: "center" },
+  leading: { flexShrink: 1000, minWidth: MIN_TOUCH_SIZE },
+  titles: { flexGrow: 1, flexShrink: 1, alignItems: "center" },
 });

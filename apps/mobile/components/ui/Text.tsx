@@ -10,11 +10,13 @@ import { type ColorName, fontFamily } from "@/theme/tokens";
 /** League Spartan sits high in its line box by this share of the font size. */
 const BASELINE_CORRECTION = 0.08;
 
+export const MAX_FONT_SCALE = 2;
+
 function createTextStyle(
   fontSize: number,
   lineHeight: number,
   family: string,
-): TextStyle {
+): TextStyle & { lineHeight: number } {
   const top = fontSize * BASELINE_CORRECTION;
   return {
     fontSize,
@@ -42,6 +44,10 @@ const variants = {
   },
 } satisfies Record<string, TextStyle>;
 
+export function getLineHeight(variant: keyof typeof variants): number {
+  return variants[variant].lineHeight;
+}
+
 export interface TextProps extends NativeTextProps {
   variant?: keyof typeof variants;
   color?: ColorName;
@@ -58,7 +64,7 @@ export function Text({
     color ?? (variant === "label" ? "textMuted" : "textPrimary");
   return (
     <NativeText
-      maxFontSizeMultiplier={variant === "display" ? 1.4 : 2}
+      maxFontSizeMultiplier={variant === "display" ? 1.4 : MAX_FONT_SCALE}
       style={[variants[variant], { color: colors[colorName] }, style]}
       {...props}
     />

@@ -9,6 +9,7 @@ import {
 } from "react-native";
 import { useTheme } from "@/theme/ThemeProvider";
 import { fontFamily, radius, spacing } from "@/theme/tokens";
+import { MAX_FONT_SCALE } from "./Text";
 
 interface TextFieldProps extends TextInputProps {
   /** What a screen reader calls the field. */
@@ -48,7 +49,7 @@ export function TextField({
         aria-label={label}
         placeholderTextColor={colors.textMuted}
         cursorColor={colors.accent}
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         onFocus={(event) => {
           setIsFocused(true);
           onFocus?.(event);

@@ -6,10 +6,9 @@ import {
   askQuestion,
   exhaustFreeQuestions,
   getQuestionField,
-  pressButton,
 } from "../coachHelpers";
 import { FakeCoachClient } from "../FakeCoachClient";
-import { advanceTime, renderApp } from "../renderApp";
+import { advanceTime, pressButton, renderApp } from "../renderApp";
 
 test("a sixth free question shows the upsell card and sends no request", async () => {
   const coachClient = new FakeCoachClient();

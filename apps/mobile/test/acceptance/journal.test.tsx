@@ -1,13 +1,12 @@
 import { fireEvent, screen } from "expo-router/testing-library";
 import {
   getNoteLabels,
-  pressButton,
   readStoredNotes,
   storeNote,
   swipeNote,
   typeFocusText,
 } from "../journalHelpers";
-import { advanceTime, renderApp } from "../renderApp";
+import { advanceTime, pressButton, renderApp } from "../renderApp";
 
 test("a fresh install has an empty journal with a button that opens Reference", async () => {
   const app = await renderApp("/journal");

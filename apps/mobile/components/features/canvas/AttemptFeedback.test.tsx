@@ -4,17 +4,12 @@ import { fireEvent, screen } from "expo-router/testing-library";
 import { AccessibilityInfo } from "react-native";
 import { exerciseProgressStore } from "@/progress/progressRecords";
 import { drawStroke, getGuidePoints, openCanvas } from "@/test/canvas";
-import { advanceTime } from "@/test/renderApp";
+import { pressButton } from "@/test/renderApp";
 
 jest.mock("expo-haptics");
 
 const getScoreButton = (name = /^Score \d+/) =>
   screen.getByRole("button", { name });
-
-async function pressButton(name) {
-  fireEvent.press(screen.getByRole("button", { name }));
-  await advanceTime();
-}
 
 async function drawReversedShade() {
   await openCanvas("copperplate-shade");

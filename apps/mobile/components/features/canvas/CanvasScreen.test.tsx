@@ -9,12 +9,15 @@ import {
   openCanvas,
   setCanvasSize,
 } from "@/test/canvas";
-import { advanceTime, renderApp, setAppState } from "@/test/renderApp";
+import {
+  advanceTime,
+  pressButton,
+  renderApp,
+  setAppState,
+} from "@/test/renderApp";
 
 const STYLUS = { getPressure: (index) => 0.4 + (index % 3) / 100 };
 
-const pressButton = (name) =>
-  fireEvent.press(screen.getByRole("button", { name }));
 const pressSwitch = (name) =>
   fireEvent.press(screen.getByRole("switch", { name }));
 const queryScore = () => screen.queryByRole("button", { name: /^Score \d+/ });
@@ -25,7 +28,7 @@ test("Undo removes only the last stroke", async () => {
   const firstPaths = getInkPaths();
   await drawStroke(getGuidePoints().reverse());
 
-  pressButton("Undo last stroke");
+  await pressButton("Undo last stroke");
 
   expect(getInkPaths()).toEqual(firstPaths);
 });
@@ -35,7 +38,7 @@ test("Clear removes all ink", async () => {
   await drawStroke(getGuidePoints());
   await drawStroke(getGuidePoints());
 
-  pressButton("Clear");
+  await pressButton("Clear");
 
   expect(getInkPaths()).toEqual([]);
 });
@@ -73,7 +76,7 @@ test("Use finger brings finger input back", async () => {
   await drawStroke(getGuidePoints(), STYLUS);
   await drawStroke(getGuidePoints());
 
-  pressButton("Use finger");
+  await pressButton("Use finger");
   await drawStroke(getGuidePoints());
 
   expect(getInkPaths()).toHaveLength(2);
@@ -143,7 +146,7 @@ test("the canvas turns off the back swipe", async () => {
 
 test("drawing stops the demonstration", async () => {
   await openCanvas("copperplate-oval");
-  pressButton("Play demonstration");
+  await pressButton("Play demonstration");
   await advanceTime();
 
   await drawStroke(getGuidePoints().slice(0, 5), { isHeld: true });

@@ -18,6 +18,7 @@ import { AttemptFeedback } from "./AttemptFeedback";
 import { CanvasSheet } from "./CanvasSheet";
 import { type CanvasTool, CanvasToolbar } from "./CanvasToolbar";
 import { LatestNoteLine } from "./LatestNoteLine";
+import { StrokeAdvice } from "./StrokeAdvice";
 
 /** The full feedback card needs this window height, and text no larger than this scale. */
 const FULL_FEEDBACK = {
@@ -26,6 +27,7 @@ const FULL_FEEDBACK = {
   maxFontScale: 1.2,
 };
 const SIDE_PANEL_WIDTH = 350;
+const MIN_ADVICE_HEIGHT = 600;
 
 export function CanvasScreen({ exercise }: { exercise: Exercise }): ReactNode {
   const { colors } = useTheme();
@@ -49,6 +51,8 @@ export function CanvasScreen({ exercise }: { exercise: Exercise }): ReactNode {
     exercise,
     session.feedback?.partIndex ?? 0,
   )?.id;
+  const hasAdvice = isLandscape && height >= MIN_ADVICE_HEIGHT;
+  const currentStroke = findPartStroke(exercise, session.partIndex);
   const isEmpty = session.attempts.length === 0;
   const tools: CanvasTool[] = [
     {
@@ -146,6 +150,9 @@ export function CanvasScreen({ exercise }: { exercise: Exercise }): ReactNode {
             isCompact={isCompact}
           />
           <CanvasToolbar tools={tools} />
+          {hasAdvice && currentStroke && (
+            <StrokeAdvice stroke={currentStroke} />
+          )}
         </View>
       </View>
     </Screen>
@@ -159,7 +166,7 @@ const styles = StyleSheet.create({
   sidePanel: {
     width: SIDE_PANEL_WIDTH,
     maxWidth: "50%",
-    alignSelf: "flex-start",
+    alignSelf: "stretch",
     paddingTop: 0,
   },
 });

@@ -1,13 +1,16 @@
 import {
+  type Bounds,
   clamp,
   type Fault,
   formatPolyline,
   getBounds,
+  type Point,
   relocatePoint,
   type SheetTransform,
 } from "@ductus/stroke-engine";
 import type { ReactNode } from "react";
 import { Path, Text as SvgText } from "react-native-svg";
+import { getClearance } from "@/components/features/ink/getClearance";
 import { SvgLayer } from "@/components/features/ink/SvgLayer";
 import type { SheetLayout } from "@/components/features/ink/sheetLayout";
 import { describeFault } from "@/practice/describeFault";
@@ -24,6 +27,32 @@ interface FaultLayerProps {
   inkWidth: number;
 }
 
+/** Returns the side of `mark` on which the label is furthest from the figure. */
+function findLabelCenter(mark: Bounds, { size, guides }: SheetLayout): Point {
+  const middle = {
+    x: (mark.minX + mark.maxX) / 2,
+    y: (mark.minY + mark.maxY) / 2,
+  };
+  const candidates = [
+    { x: middle.x, y: mark.maxY + LABEL.gap },
+    { x: middle.x, y: mark.minY - LABEL.gap },
+    { x: mark.maxX + LABEL.halfWidth, y: middle.y },
+    { x: mark.minX - LABEL.halfWidth, y: middle.y },
+  ].map(({ x, y }) => ({
+    x: clamp(x, LABEL.halfWidth, size.width - LABEL.halfWidth),
+    y: clamp(y, LABEL.fontSize, size.height - LABEL.fontSize),
+  }));
+  const obstacles = [middle, ...guides.flatMap((guide) => guide.points)];
+  const clearances = candidates.map(({ x, y }) =>
+    Math.min(
+      ...[-1, -0.5, 0, 0.5, 1].map((side) =>
+        getClearance({ x: x + side * LABEL.halfWidth, y }, obstacles),
+      ),
+    ),
+  );
+  return candidates[clearances.indexOf(Math.max(...clearances))];
+}
+
 /** The teacher's red mark on the learner's own ink, with a few words beside it. */
 export function FaultLayer({
   layout,
@@ -37,20 +66,13 @@ export function FaultLayer({
     relocatePoint(point, transform, layout.transform),
   );
   const markWidth = inkWidth + 2 * LABEL.gap;
-  const bounds = getBounds(span, markWidth / 2 + LABEL.gap);
-  // The label goes on the side away from the middle of the sheet, where the figure is.
-  const isBelow = bounds.minY + bounds.maxY > size.height;
+  const labelCenter = findLabelCenter(
+    getBounds(span, markWidth / 2 + LABEL.gap),
+    layout,
+  );
   const labelProps = {
-    x: clamp(
-      (bounds.minX + bounds.maxX) / 2,
-      LABEL.halfWidth,
-      size.width - LABEL.halfWidth,
-    ),
-    y: clamp(
-      isBelow ? bounds.maxY + LABEL.fontSize : bounds.minY,
-      LABEL.fontSize,
-      size.height - LABEL.gap,
-    ),
+    x: labelCenter.x,
+    y: labelCenter.y + LABEL.fontSize / 3,
     textAnchor: "middle",
     fontFamily: fontFamily.bold,
     fontSize: LABEL.fontSize,

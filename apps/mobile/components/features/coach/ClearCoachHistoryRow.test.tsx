@@ -1,8 +1,8 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { screen } from "expo-router/testing-library";
-import { askQuestion, pressButton, storeExchanges } from "@/test/coachHelpers";
+import { askQuestion, storeExchanges } from "@/test/coachHelpers";
 import { FakeCoachClient } from "@/test/FakeCoachClient";
-import { renderApp } from "@/test/renderApp";
+import { pressButton, renderApp } from "@/test/renderApp";
 
 const ROW_NAME = /^Clear coach history/;
 
@@ -51,4 +51,15 @@ test("the row is disabled while a reply is pending", async () => {
   await pressButton("Settings");
 
   expect(screen.getByRole("button", { name: ROW_NAME })).toBeDisabled();
+});
+
+test("clearing also removes a record that cannot be read", async () => {
+  await AsyncStorage.setItem("ductus/coach-exchange/corrupt", "{");
+  await renderApp("/settings");
+
+  await pressButton(ROW_NAME);
+
+  expect(
+    await AsyncStorage.getItem("ductus/coach-exchange/corrupt"),
+  ).toBeNull();
 });

@@ -1,22 +1,26 @@
 import { useQuery, useQueryClient } from "@tanstack/react-query";
 import type { ReactNode } from "react";
-import { type Exchange, hasPendingQuestion } from "@/coach/exchange";
-import { clearHistory, historyQuery } from "@/coach/history";
+import { hasPendingQuestion } from "@/coach/exchange";
+import { type CoachHistory, clearHistory, historyQuery } from "@/coach/history";
 import { IconTile, ListRow, useToast } from "@/components/ui";
 import { formatCount } from "@/lib/formatCount";
 import { useServices } from "@/services/ServicesContext";
 
-function describeHistory(exchanges: readonly Exchange[]): string {
-  if (hasPendingQuestion(exchanges)) return "Waiting for an answer";
-  if (exchanges.length === 0) return "No questions to clear";
-  return `${formatCount(exchanges.length, "question")} on this device`;
+function countQuestions(history: CoachHistory): number {
+  return history.exchanges.length + history.unreadableCount;
+}
+
+function describeHistory(history: CoachHistory): string {
+  if (hasPendingQuestion(history.exchanges)) return "Waiting for an answer";
+  if (countQuestions(history) === 0) return "No questions to clear";
+  return `${formatCount(countQuestions(history), "question")} on this device`;
 }
 
 export function ClearCoachHistoryRow(): ReactNode {
   const { requestConfirmation } = useServices();
   const queryClient = useQueryClient();
   const showToast = useToast();
-  const exchanges = useQuery(historyQuery).data?.exchanges;
+  const history = useQuery(historyQuery).data;
 
   const confirmAndClear = async (): Promise<void> => {
     const isConfirmed = await requestConfirmation({
@@ -38,11 +42,15 @@ export function ClearCoachHistoryRow(): ReactNode {
   return (
     <ListRow
       title="Clear coach history"
-      subtitle={exchanges && describeHistory(exchanges)}
+      subtitle={history && describeHistory(history)}
       leading={<IconTile icon="trash-outline" tone="accent" />}
       hasChevron={false}
       // A pending reply would write its question back after the removal.
-      disabled={!exchanges?.length || hasPendingQuestion(exchanges)}
+      disabled={
+        !history ||
+        countQuestions(history) === 0 ||
+        hasPendingQuestion(history.exchanges)
+      }
       onPress={confirmAndClear}
     />
   );

@@ -3,13 +3,9 @@ import { act, fireEvent, screen } from "expo-router/testing-library";
 import { AccessibilityInfo } from "react-native";
 import { GENERAL_EXAMPLE_QUESTIONS } from "@/coach/exampleQuestions";
 import { openCoach } from "@/lib/links";
-import {
-  askQuestion,
-  getQuestionField,
-  pressButton,
-} from "@/test/coachHelpers";
+import { askQuestion, getQuestionField } from "@/test/coachHelpers";
 import { CANNED_REPLY, FakeCoachClient } from "@/test/FakeCoachClient";
-import { advanceTime, renderApp } from "@/test/renderApp";
+import { advanceTime, pressButton, renderApp } from "@/test/renderApp";
 
 const SHADE_CHIP = "Remove attached stroke: Shade · Copperplate";
 

@@ -5,10 +5,14 @@ import {
   askQuestion,
   exhaustFreeQuestions,
   getQuestionField,
-  pressButton,
 } from "@/test/coachHelpers";
 import { FakeCoachClient } from "@/test/FakeCoachClient";
-import { advanceTime, renderApp, setAppState } from "@/test/renderApp";
+import {
+  advanceTime,
+  pressButton,
+  renderApp,
+  setAppState,
+} from "@/test/renderApp";
 
 const EXPIRY = new Date(2027, 2, 10, 13);
 

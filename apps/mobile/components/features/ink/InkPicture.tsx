@@ -1,23 +1,10 @@
-import {
-  buildExemplarPath,
-  buildGridLines,
-  fitGuides,
-  transformGuide,
-} from "@ductus/stroke-engine";
 import type { ReactNode } from "react";
 import { type StyleProp, View, type ViewStyle } from "react-native";
 import Svg, { Path } from "react-native-svg";
-import { type Figure, getFigureGuides } from "@/practice/exercise";
 import { useTheme } from "@/theme/ThemeProvider";
+import { getPicturePaths, type PictureOptions } from "./getPicturePaths";
 
-interface InkPictureProps {
-  figure: Figure;
-  width: number;
-  height: number;
-  /** Draws the baseline and waistline, or the square. */
-  hasRules?: boolean;
-  /** Gives figures in one row the same scale. */
-  maxUnitSize?: number;
+interface InkPictureProps extends PictureOptions {
   /** Draws the parts that are this catalog stroke in the accent color. */
   highlightedStrokeId?: string;
   /** Omit where the control around the picture already names it. */
@@ -25,64 +12,12 @@ interface InkPictureProps {
   style?: StyleProp<ViewStyle>;
 }
 
-interface PicturePaths {
-  partPaths: string[];
-  rulePath: string;
-}
-
-const PADDING_RATIO = 0.13;
-/** Keeps a dot from filling its picture. */
-const MAX_UNIT_HEIGHT_RATIO = { ruled: 0.56, dots: 0.8, square: 1.1 };
-
-const pathCache = new Map<string, PicturePaths>();
-
-function buildPicturePaths({
-  figure,
-  width,
-  height,
-  hasRules,
-  maxUnitSize,
-}: InkPictureProps): PicturePaths {
-  const guides = getFigureGuides(figure);
-  const padding = Math.min(width, height) * PADDING_RATIO;
-  const transform = fitGuides(
-    guides,
-    { width, height },
-    {
-      paddingX: padding,
-      paddingY: padding,
-      maxUnitSize:
-        maxUnitSize ?? height * MAX_UNIT_HEIGHT_RATIO[figure.hand.gridType],
-      includesBody: hasRules && figure.hand.gridType !== "dots",
-    },
-  );
-  const bounds = { minX: 0, minY: 0, maxX: width, maxY: height };
-  return {
-    partPaths: guides.map((guide) =>
-      buildExemplarPath(transformGuide(guide, transform)),
-    ),
-    rulePath: hasRules
-      ? buildGridLines(figure.hand, transform, bounds).mainPath
-      : "",
-  };
-}
-
-/** A figure in ink on paper. Its geometry is built once for each size. */
+/** A figure in ink on paper. */
 export function InkPicture(props: InkPictureProps): ReactNode {
-  const {
-    figure,
-    width,
-    height,
-    hasRules,
-    maxUnitSize,
-    highlightedStrokeId,
-    label,
-    style,
-  } = props;
+  const { figure, width, height, hasRules, highlightedStrokeId, label, style } =
+    props;
   const { colors } = useTheme();
-  const cacheKey = [figure.id, width, height, hasRules, maxUnitSize].join();
-  const paths = pathCache.get(cacheKey) ?? buildPicturePaths(props);
-  pathCache.set(cacheKey, paths);
+  const paths = getPicturePaths(props);
 
   const isHighlighted = (index: number): boolean =>
     highlightedStrokeId !== undefined &&

@@ -8,6 +8,7 @@ import {
   type Point,
   translatePoint,
 } from "@ductus/stroke-engine";
+import { getClearance } from "./getClearance";
 
 const ARROW_LENGTH = 24;
 const ARROW_HEAD = { length: 7, halfWidth: 4.5 };
@@ -26,14 +27,8 @@ const ARROW_RANGES = {
 };
 /** Positions tried within a range, the preferred first. */
 const CANDIDATE_POSITIONS = [0.25, 0, 0.5, 0.75, 1];
-/** A later position must be this much straighter, in points of chord; less is sampling noise. */
+/** Chord lengths within this many points are equally straight; the rest is sampling noise. */
 const STRAIGHTNESS_MARGIN = 6;
-
-function getClearance(position: Point, obstacles: readonly Point[]): number {
-  return Math.min(
-    ...obstacles.map((obstacle) => getDistance(position, obstacle)),
-  );
-}
 
 function formatArrow(center: Point, direction: Point): string {
   const normal = { x: direction.y, y: -direction.x };
@@ -67,11 +62,9 @@ function findStraightestChord(
       totalLength * (minFraction + (maxFraction - minFraction) * position);
     return [findPoint(center - ARROW_LENGTH), findPoint(center + ARROW_LENGTH)];
   });
-  return chords.reduce((best, chord) =>
-    getDistance(...chord) > getDistance(...best) + STRAIGHTNESS_MARGIN
-      ? chord
-      : best,
-  );
+  const chordLengths = chords.map(([from, to]) => getDistance(from, to));
+  const minLength = Math.max(...chordLengths) - STRAIGHTNESS_MARGIN;
+  return chords[chordLengths.findIndex((length) => length >= minLength)];
 }
 
 /** Returns path data, to be stroked, for arrows beside `guide` on the side with more room. A dot has none. */

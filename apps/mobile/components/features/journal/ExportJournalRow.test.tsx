@@ -1,12 +1,8 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { screen } from "expo-router/testing-library";
 import { getDayKey } from "@/lib/dayKey";
-import {
-  injectStorageFault,
-  pressButton,
-  storeNote,
-} from "@/test/journalHelpers";
-import { renderApp } from "@/test/renderApp";
+import { injectStorageFault, storeNote } from "@/test/journalHelpers";
+import { pressButton, renderApp } from "@/test/renderApp";
 
 test("export shares a dated text file of the notes", async () => {
   const note = await storeNote();

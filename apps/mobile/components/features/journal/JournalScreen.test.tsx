@@ -3,11 +3,10 @@ import { fireEvent, screen } from "expo-router/testing-library";
 import {
   getNoteLabels,
   injectStorageFault,
-  pressButton,
   storeNote,
   typeFocusText,
 } from "@/test/journalHelpers";
-import { advanceTime, renderApp } from "@/test/renderApp";
+import { advanceTime, pressButton, renderApp } from "@/test/renderApp";
 
 const SHADE_LABEL = "Shade, Copperplate, rated 4 of 5, Square the foot";
 const OVAL_LABEL = "Oval, Copperplate, Slower turn";

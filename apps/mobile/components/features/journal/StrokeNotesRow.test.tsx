@@ -3,11 +3,10 @@ import { act, screen } from "expo-router/testing-library";
 import {
   getNoteLabels,
   injectStorageFault,
-  pressButton,
   storeNote,
   typeFocusText,
 } from "@/test/journalHelpers";
-import { renderApp } from "@/test/renderApp";
+import { pressButton, renderApp } from "@/test/renderApp";
 
 const SHADE_URL = "/stroke/copperplate-shade";
 

@@ -1,12 +1,11 @@
 import { fireEvent, screen } from "expo-router/testing-library";
 import {
   injectStorageFault,
-  pressButton,
   readStoredNotes,
   storeNote,
   swipeNote,
 } from "@/test/journalHelpers";
-import { advanceTime, renderApp } from "@/test/renderApp";
+import { advanceTime, pressButton, renderApp } from "@/test/renderApp";
 
 test("the accessibility action deletes a note with Undo", async () => {
   await storeNote();

@@ -1,11 +1,13 @@
 import { useWindowDimensions } from "react-native";
+import { getLineHeight, MAX_FONT_SCALE } from "@/components/ui";
 import { spacing } from "@/theme/tokens";
 
 /** The line heights of a card in points: stroke, hand and two lines of the note. */
-const CARD_TEXT_HEIGHT = 22 + 18 + 2 * 21;
-const HEADING_TEXT_HEIGHT = 17;
-/** The `maxFontSizeMultiplier` of the text primitive. */
-const MAX_FONT_SCALE = 2;
+const CARD_TEXT_HEIGHT =
+  getLineHeight("heading") +
+  getLineHeight("caption") +
+  2 * getLineHeight("secondary");
+const HEADING_TEXT_HEIGHT = getLineHeight("label");
 
 export interface NoteRowHeights {
   headingHeight: number;

@@ -5,14 +5,9 @@ import {
   FakeBilling,
   REFUSAL_MESSAGE,
 } from "@/test/FakeBilling";
-import { advanceTime, renderApp } from "@/test/renderApp";
+import { advanceTime, pressButton, renderApp } from "@/test/renderApp";
 
 const STORE_DELAY_MS = 30_000;
-
-async function pressButton(name: string): Promise<void> {
-  fireEvent.press(screen.getByRole("button", { name }));
-  await advanceTime();
-}
 
 test("Buy is disabled while the plans load", async () => {
   await renderApp("/pro", {

@@ -2,9 +2,8 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { ActivityIndicator, FlatList, StyleSheet, View } from "react-native";
 import { InkVignette } from "@/components/features/ink/InkVignette";
-import { FactCards } from "@/components/features/reference/FactCards";
 import { contentColumn, ScrollContent } from "@/components/layout";
-import { Card, Notice, StateMessage, Text } from "@/components/ui";
+import { Card, FactCards, Notice, StateMessage, Text } from "@/components/ui";
 import { Calendar } from "@/components/ui/Calendar";
 import { formatCount } from "@/lib/formatCount";
 import { findExercise } from "@/practice/exercise";
@@ -29,6 +28,7 @@ function ProgressSummary({ progress }: { progress: Progress }): ReactNode {
         />
       )}
       <FactCards
+        variant="figures"
         facts={[
           { label: "Days", value: String(attemptCountByDay.size) },
           { label: "Attempts", value: attemptCount.toLocaleString("en-GB") },

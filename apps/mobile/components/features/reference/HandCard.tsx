@@ -8,6 +8,7 @@ import { getWordFigure } from "@/practice/exercise";
 import { describeHand } from "@/reference/describeHand";
 import { spacing } from "@/theme/tokens";
 
+const MIN_ONE_LINE_WIDTH = 160;
 const SPECIMEN_ASPECT_RATIO = 0.58;
 const SPECIMEN_UNIT_RATIO = { ruled: 0.5, dots: 0.6, square: 0.9 };
 
@@ -38,7 +39,7 @@ export function HandCard({
             {hand.name}
           </Text>
           <Text variant="caption" color="textSecondary">
-            {describeHand(hand)}
+            {describeHand(hand, width < MIN_ONE_LINE_WIDTH ? "\n" : undefined)}
           </Text>
         </View>
       </Card>

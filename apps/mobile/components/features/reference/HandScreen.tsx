@@ -2,12 +2,17 @@ import { getHandStrokes, type Hand } from "@ductus/content";
 import { type ReactNode, useMemo } from "react";
 import { Diagram } from "@/components/features/ink/Diagram";
 import { Screen, ScrollContent, StackHeader } from "@/components/layout";
-import { IconButton, ListGroup, Section, Text } from "@/components/ui";
+import {
+  FactCards,
+  IconButton,
+  ListGroup,
+  Section,
+  Text,
+} from "@/components/ui";
 import { openPracticeSheet } from "@/lib/links";
 import { getWordFigure } from "@/practice/exercise";
 import { getHandMeasures, TOOL_NAMES } from "@/reference/describeHand";
 import { AlphabetSection } from "./AlphabetSection";
-import { FactCards } from "./FactCards";
 import { PageTitle } from "./PageTitle";
 import { StrokeRow } from "./StrokeRow";
 
@@ -32,7 +37,7 @@ export function HandScreen({ hand }: { hand: Hand }): ReactNode {
         />
         <PageTitle name={hand.name} nativeName={hand.nativeName} />
         <Text color="textSecondary">{hand.summary}</Text>
-        <FactCards facts={getHandMeasures(hand)} />
+        <FactCards variant="figures" facts={getHandMeasures(hand)} />
         <Section title="Strokes">
           <ListGroup>
             {getHandStrokes(hand.id).map((stroke) => (

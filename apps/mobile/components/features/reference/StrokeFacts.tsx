@@ -1,9 +1,7 @@
 import { getHandLetters, getHandOf, type Stroke } from "@ductus/content";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
-import { Card, IconTile, Section, Text } from "@/components/ui";
-import { spacing } from "@/theme/tokens";
-import { FactCards } from "./FactCards";
+import { FactCards, Section, Text } from "@/components/ui";
+import { AdviceCard } from "./AdviceCard";
 import { LetterGrid } from "./LetterGrid";
 
 function StrokeLetterforms({ stroke }: { stroke: Stroke }): ReactNode {
@@ -33,26 +31,6 @@ function StrokeLetterforms({ stroke }: { stroke: Stroke }): ReactNode {
   );
 }
 
-function AdviceCard({
-  label,
-  text,
-  tile,
-}: {
-  label: string;
-  text: string;
-  tile: ReactNode;
-}): ReactNode {
-  return (
-    <Card accessible style={styles.advice}>
-      {tile}
-      <View style={styles.adviceText}>
-        <Text variant="label">{label}</Text>
-        <Text>{text}</Text>
-      </View>
-    </Card>
-  );
-}
-
 export function StrokeFacts({ stroke }: { stroke: Stroke }): ReactNode {
   return (
     <>
@@ -60,6 +38,7 @@ export function StrokeFacts({ stroke }: { stroke: Stroke }): ReactNode {
         <Text color="textSecondary">{stroke.character}</Text>
       </Section>
       <FactCards
+        variant="prose"
         facts={[
           {
             label: getHandOf(stroke).tool === "brush" ? "Brush" : "Nib",
@@ -72,18 +51,15 @@ export function StrokeFacts({ stroke }: { stroke: Stroke }): ReactNode {
       <AdviceCard
         label="Where to use it"
         text={stroke.useWhere}
-        tile={<IconTile icon="checkmark-circle-outline" tone="success" />}
+        icon="checkmark-circle-outline"
+        tone="success"
       />
       <AdviceCard
         label="What to avoid"
         text={stroke.avoid}
-        tile={<IconTile icon="alert-circle-outline" tone="accent" />}
+        icon="alert-circle-outline"
+        tone="accent"
       />
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  advice: { flexDirection: "row", gap: spacing.md },
-  adviceText: { flex: 1, gap: spacing.xs },
-});

@@ -4,11 +4,10 @@ import { Keyboard } from "react-native";
 import { getDayKey } from "@/lib/dayKey";
 import {
   injectStorageFault,
-  pressButton,
   readStoredNotes,
   typeFocusText,
 } from "@/test/journalHelpers";
-import { advanceTime, renderApp } from "@/test/renderApp";
+import { advanceTime, pressButton, renderApp } from "@/test/renderApp";
 
 const NEW_NOTE_URL = "/note?strokeId=copperplate-shade";
 

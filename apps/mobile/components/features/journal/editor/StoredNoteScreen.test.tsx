@@ -1,12 +1,11 @@
 import { screen } from "expo-router/testing-library";
 import {
   injectStorageFault,
-  pressButton,
   readStoredNotes,
   storeNote,
   typeFocusText,
 } from "@/test/journalHelpers";
-import { renderApp } from "@/test/renderApp";
+import { pressButton, renderApp } from "@/test/renderApp";
 
 test("an edit changes the same note and keeps its creation time", async () => {
   const note = await storeNote({ rating: 2 });

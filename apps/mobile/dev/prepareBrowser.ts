@@ -1,8 +1,9 @@
 import { router } from "expo-router";
 
 /** A phone delivers the app's own links to the running app. A browser would reload the page and lose its screens. */
-export function interceptAppLinks(): void {
-  window.navigation.addEventListener("navigate", (event) => {
+function interceptAppLinks(): void {
+  // Not every browser has the Navigation API; the others reload.
+  window.navigation?.addEventListener("navigate", (event) => {
     const url = new URL(event.destination.url);
     const isAppLink =
       event.navigationType === "push" &&
@@ -13,4 +14,14 @@ export function interceptAppLinks(): void {
     event.preventDefault();
     router.navigate(url.pathname + url.search);
   });
+}
+
+/** Makes the browser preview behave as a phone does. */
+export function prepareBrowser(): void {
+  interceptAppLinks();
+  // A phone's multiline field grows with its text.
+  document.head.insertAdjacentHTML(
+    "beforeend",
+    "<style>textarea { field-sizing: content; }</style>",
+  );
 }
