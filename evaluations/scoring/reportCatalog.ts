@@ -18,7 +18,7 @@ import {
   SLOPPY_FINGER,
   simulateTrace,
   type Writer,
-} from "../../packages/stroke-engine/src/scoring/testing";
+} from "@ductus/stroke-engine/simulation";
 import { formatRate } from "./formatRate";
 
 const TRIALS_PER_STROKE = 10;

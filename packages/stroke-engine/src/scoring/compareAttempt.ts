@@ -2,9 +2,9 @@ import type { Point } from "../geometry/point";
 import { clamp } from "../geometry/scalar";
 import type { GuideGeometry } from "../guide/types";
 import type { PointerSample } from "../types";
-import { buildAttemptLine } from "./path/buildAttemptLine";
 import { buildCenterline, type Centerline } from "./path/buildCenterline";
 import { comparePaths, type PathComparison } from "./path/comparePaths";
+import { measureShortfall } from "./path/measureShortfall";
 import {
   getCentroidOffset,
   getLength,
@@ -42,7 +42,7 @@ export function compareAttempt(input: AttemptInput): Comparison {
     Math.ceil(getLength(guide.points) / GUIDE_SAMPLE_STEP_PT) + 2,
   );
   const guideLine = buildCenterline(guideSamples);
-  const attemptLine = buildAttemptLine(samples);
+  const attemptLine = buildCenterline(samples);
   const pointCount = clamp(
     Math.round(guideLine.length / PATH_STEP_PT),
     PATH_POINT_COUNT.min,
@@ -54,8 +54,9 @@ export function compareAttempt(input: AttemptInput): Comparison {
     ? (input.guideOffsetX ?? getCentroidOffset(unshiftedPath, attemptPath).x)
     : 0;
   const guidePath = shiftPoints(unshiftedPath, { x: guideOffsetX, y: 0 });
+  const shortfall = measureShortfall(guide.points, samples, guideOffsetX);
   return {
-    ...comparePaths(guidePath, attemptPath),
+    ...comparePaths(guidePath, attemptPath, { shortfall }),
     guide,
     samples,
     guideSamples,

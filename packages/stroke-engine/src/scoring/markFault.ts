@@ -1,5 +1,4 @@
 import type { Comparison } from "./compareAttempt";
-import { findMinimum } from "./statistics";
 import type { Fault, Finding } from "./types";
 
 /** The length of ink marked on each side of a fault. */
@@ -11,15 +10,16 @@ export function markFault(
   { fraction, ...finding }: Finding,
 ): Fault {
   const { fractions, length } = attemptLine;
-  const nearestFraction = findMinimum(fractions, (candidate) =>
-    Math.abs(candidate - fraction),
-  );
-  const { x, y } = samples[fractions.indexOf(nearestFraction)];
+  // `fractions` never decreases.
+  const nextIndex = fractions.findIndex((candidate) => candidate >= fraction);
+  const index = nextIndex === -1 ? samples.length - 1 : nextIndex;
+  const radius = SPAN_RADIUS_PT / (length || 1);
+  let startIndex = index;
+  while (fractions[startIndex - 1] >= fractions[index] - radius) startIndex--;
+  let endIndex = index;
+  while (fractions[endIndex] <= fractions[index] + radius) endIndex++;
   const span = samples
-    .filter(
-      (_, index) =>
-        Math.abs(fractions[index] - nearestFraction) * length <= SPAN_RADIUS_PT,
-    )
-    .map((sample) => ({ x: sample.x, y: sample.y }));
-  return { ...finding, position: { x, y }, span };
+    .slice(startIndex, endIndex)
+    .map(({ x, y }) => ({ x, y }));
+  return { ...finding, position: span[index - startIndex], span };
 }

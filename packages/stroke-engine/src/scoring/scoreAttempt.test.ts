@@ -152,12 +152,16 @@ describe("scoreAttempt with taps", () => {
     expect(scoreAttempt({ guide: dot, samples })).toBeNull();
   });
 
-  it("reports a tap on a diamond as incomplete", () => {
-    const guide = createGuide(PATHS.diamond, EDGED_HAND);
-    expect(
-      scoreAttempt({ guide, samples: createTap(guide.points[0]) })?.fault?.code,
-    ).toBe("incompletePath");
-  });
+  it.each([0, 8, 14])(
+    "reports a tap %i pt into a diamond as incomplete",
+    (offset) => {
+      const guide = createGuide(PATHS.diamond, EDGED_HAND);
+      const samples = movePoints(createTap(guide.points[0]), offset, offset);
+      expect(scoreAttempt({ guide, samples })?.fault?.code).toBe(
+        "incompletePath",
+      );
+    },
+  );
 });
 
 describe("scoreAttempt with bad input", () => {

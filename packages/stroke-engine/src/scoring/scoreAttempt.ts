@@ -8,14 +8,13 @@ import {
 } from "./match/isGuideMatch";
 import {
   getCentroidOffset,
-  getExtent,
   isValidPoint,
   shearPoints,
   shiftPoints,
 } from "./path/polyline";
 import { isDotGuide, measureDotOffset, scoreDot } from "./scoreDot";
 import { scoreMatch } from "./scoreMatch";
-import { scoreMismatch, scoreReversed } from "./scoreMismatch";
+import { scoreMismatch, scoreReversed, scoreTap } from "./scoreMismatch";
 import { getShapeTolerance } from "./shape/getShapeTolerance";
 import type { AttemptInput, AttemptResult } from "./types";
 
@@ -23,6 +22,8 @@ import type { AttemptInput, AttemptResult } from "./types";
 const MAX_TAP_OFFSET_PT = 32;
 /** An attempt within this share of the tolerance is the stroke, even if a small guide makes its outline differ. */
 const CLOSE_TRACE_RATIO = 0.6;
+/** An attempt within this share of the guide's extent lies on the guide, and needs no test of its outline. */
+const MAX_OVERLAY_ERROR_RATIO = 0.05;
 
 /** Position is scored separately. A slant makes all strokes more alike, so they are matched upright. */
 function isShapeMatch(
@@ -45,10 +46,16 @@ export function scoreComparison(
   input: AttemptInput,
   comparison: Comparison,
 ): AttemptResult {
-  const { guidePath, attemptPath, error } = comparison;
+  const { guideLine, attemptLine, attemptPath, error } = comparison;
   const tolerance = getShapeTolerance(input);
-  const isMatch = isShapeMatch(comparison, attemptPath);
-  if (isMatch && getExtent(guidePath) <= MAX_DOT_EXTENT_PT) {
+  const hasOutline = guideLine.extent > MAX_DOT_EXTENT_PT;
+  if (hasOutline && attemptLine.extent <= MAX_TAP_EXTENT_PT) {
+    return scoreTap(comparison, tolerance);
+  }
+  const isMatch =
+    error <= guideLine.extent * MAX_OVERLAY_ERROR_RATIO ||
+    isShapeMatch(comparison, attemptPath);
+  if (isMatch && !hasOutline) {
     return scoreDot(comparison, tolerance);
   }
   if (isMatch) return scoreMatch(input, comparison, tolerance);
@@ -67,7 +74,7 @@ export function scoreAttempt(input: AttemptInput): AttemptResult | null {
   const validInput = { ...input, samples };
   const comparison = compareAttempt(validInput);
   const isStrayTap =
-    getExtent(samples) <= MAX_TAP_EXTENT_PT &&
+    comparison.attemptLine.extent <= MAX_TAP_EXTENT_PT &&
     !(
       isDotGuide(input.guide) &&
       measureDotOffset(comparison) <= MAX_TAP_OFFSET_PT

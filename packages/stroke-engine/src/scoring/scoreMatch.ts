@@ -65,13 +65,16 @@ export function scoreMatch(
   const geometry = {
     score: Math.min(shapeScore, slant?.score ?? shapeScore),
     finding: null,
+    isConclusive: false,
   };
   const weakest = findMinimum(
     [geometry, pressure, smoothness].filter((metric) => metric !== null),
     (metric) => metric.score,
   );
   const hasFault =
-    score < MIN_FAULTLESS_SCORE || weakest.score < MIN_FAULTLESS_METRIC_SCORE;
+    score < MIN_FAULTLESS_SCORE ||
+    weakest.score < MIN_FAULTLESS_METRIC_SCORE ||
+    weakest.isConclusive;
   return {
     score,
     shapeScore: Math.round(shapeScore),

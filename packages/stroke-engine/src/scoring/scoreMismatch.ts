@@ -25,6 +25,19 @@ function buildResult(
   };
 }
 
+/** Scores a tap on a dot that is large enough to need a stroke, such as a diamond. */
+export function scoreTap(
+  comparison: Comparison,
+  tolerance: number,
+): AttemptResult {
+  const { error, attemptLine, guideLine } = comparison;
+  return buildResult(comparison, scoreError(error, tolerance), {
+    code: "incompletePath",
+    amount: 1 - attemptLine.extent / guideLine.extent,
+    fraction: 1,
+  });
+}
+
 /** Scores the right stroke drawn from its far end. */
 export function scoreReversed(
   comparison: Comparison,

@@ -40,6 +40,23 @@ export function getRootMeanSquare(values: readonly number[]): number {
   return Math.sqrt(sum / values.length);
 }
 
+/** Returns Pearson's coefficient, or 1 when either list is constant. */
+export function getCorrelation(
+  first: readonly number[],
+  second: readonly number[],
+): number {
+  const [firstDeviations, secondDeviations] = [first, second].map((values) => {
+    const mean = getMean(values);
+    return values.map((value) => value - mean);
+  });
+  const scale =
+    getRootMeanSquare(firstDeviations) * getRootMeanSquare(secondDeviations);
+  const covariance = getMean(
+    firstDeviations.map((value, index) => value * secondDeviations[index]),
+  );
+  return scale > Number.EPSILON ? covariance / scale : 1;
+}
+
 /** Returns a blend of the root mean square and the largest magnitude. */
 export function blendErrors(errors: readonly number[]): number {
   return (

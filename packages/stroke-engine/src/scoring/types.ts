@@ -48,7 +48,7 @@ export interface Fault {
   position: Point;
   /** A short run of the learner's own points around `position`. */
   span: Point[];
-  /** The guide's own slant. Present for `slantDeviation` only. */
+  /** The slant lines' angle, or a diagonal's own. Present for `slantDeviation` only. */
   expectedSlantDeg?: number;
 }
 
@@ -96,4 +96,6 @@ export interface Finding
 export interface Metric {
   score: number;
   finding: Finding;
+  /** True when the fault is plain enough to name whatever the score. */
+  isConclusive?: boolean;
 }

@@ -1,8 +1,9 @@
 import { getDistance, type Point } from "../../geometry/point";
 import { alignPoints } from "../path/alignPoints";
-import { buildCenterline } from "../path/buildCenterline";
+import { clusterPoints } from "../path/clusterPoints";
 import {
   getCentroid,
+  getExtent,
   getTangents,
   resamplePoints,
   smoothPoints,
@@ -16,7 +17,10 @@ const MAX_DRIFT = 0.2;
 /** Centers a stroke on the origin and scales it to a root mean square radius of 1. */
 function normalizeStroke(points: readonly Point[]): Point[] {
   const path = smoothPoints(
-    resamplePoints(buildCenterline(points).points, POINT_COUNT),
+    resamplePoints(
+      clusterPoints(points, getExtent(points)).centers,
+      POINT_COUNT,
+    ),
     1,
   );
   const center = getCentroid(path);

@@ -1,4 +1,4 @@
-import type { Point } from "../../geometry/point";
+import { getDistance, type Point } from "../../geometry/point";
 import { blendErrors } from "../statistics";
 import { alignPoints, type IndexPair } from "./alignPoints";
 
@@ -49,11 +49,24 @@ function getLocalDistance(
   );
 }
 
-/** Compares two evenly spaced paths with the same point count, in writing order. */
+/** Raises `guideGaps` to the distance along `guide` from a stop `shortfall` points before its end. */
+function applyShortfall(
+  guide: readonly Point[],
+  guideGaps: number[],
+  shortfall: number,
+): void {
+  let gap = shortfall;
+  for (let index = guide.length - 1; index > 0 && gap > 0; index--) {
+    guideGaps[index] = Math.max(guideGaps[index], gap);
+    gap -= getDistance(guide[index - 1], guide[index]);
+  }
+}
+
+/** Compares two evenly spaced paths with the same point count, in writing order. `shortfall` is from `measureShortfall`. */
 export function comparePaths(
   guide: readonly Point[],
   attempt: readonly Point[],
-  maxDrift = DEFAULT_MAX_DRIFT,
+  { maxDrift = DEFAULT_MAX_DRIFT, shortfall = 0 } = {},
 ): PathComparison {
   const pairs = alignPoints(guide, attempt, maxDrift);
   const guideGaps = guide.map(() => 0);
@@ -68,5 +81,7 @@ export function comparePaths(
     if (gap > guideGaps[guideIndex]) guideGaps[guideIndex] = gap;
     if (gap > gaps[attemptIndex]) gaps[attemptIndex] = gap;
   }
+  applyShortfall(guide, guideGaps, shortfall);
+  gaps[gaps.length - 1] = Math.max(gaps[gaps.length - 1], shortfall);
   return { pairs, gaps, error: blendErrors(gaps.concat(guideGaps)) };
 }

@@ -4,7 +4,7 @@ import {
   getMean,
   getRootMeanSquare,
 } from "../statistics";
-import type { FaultCode, Finding } from "../types";
+import type { FaultCode, Metric } from "../types";
 import type { PressurePair } from "./pairPressures";
 
 export interface PressureEvidence {
@@ -27,6 +27,10 @@ interface PressureModel {
 const MAX_TIMING_ERROR = { units: 0.6, lengthShare: 0.2 };
 /** A model that accounts for less of the error leaves it as uneven pressure. */
 const MIN_EXPLAINED_SHARE = 0.3;
+/** A shade this far out of step shows in the ink, even where a long taper keeps each error small. */
+const MIN_VISIBLE_TIMING_ERROR_UNITS = 0.2;
+/** A timing fault that accounts for this share of the error is not chance. */
+const MIN_CONCLUSIVE_SHARE = 0.6;
 
 /** Proposes shades that start early or end late, by increasing distances. */
 function proposeTimingFaults({
@@ -83,7 +87,7 @@ function proposeHeavyUpstroke({
 export function diagnosePressure(
   evidence: PressureEvidence,
   errors: readonly number[],
-): Finding {
+): Pick<Metric, "finding" | "isConclusive"> {
   const { pairs, profile } = evidence;
   const measureResidual = ({ pressures }: PressureModel): number =>
     getRootMeanSquare(
@@ -94,17 +98,18 @@ export function diagnosePressure(
     ...proposeTimingFaults(evidence),
   ];
   const model = models.length > 0 ? findMinimum(models, measureResidual) : null;
+  const explainedShare = model
+    ? 1 - measureResidual(model) / getRootMeanSquare(errors)
+    : 0;
 
-  if (
-    !model ||
-    measureResidual(model) >
-      getRootMeanSquare(errors) * (1 - MIN_EXPLAINED_SHARE)
-  ) {
+  if (!model || !(explainedShare >= MIN_EXPLAINED_SHARE)) {
     const peakIndex = findPeakIndex(errors);
     return {
-      code: "pressureVariance",
-      amount: errors[peakIndex],
-      fraction: pairs[peakIndex].fraction,
+      finding: {
+        code: "pressureVariance",
+        amount: errors[peakIndex],
+        fraction: pairs[peakIndex].fraction,
+      },
     };
   }
   const explainedErrors = errors.map((error, index) =>
@@ -112,9 +117,16 @@ export function diagnosePressure(
       ? Math.max(error, 0)
       : 0,
   );
+  const { code, amount } = model;
   return {
-    code: model.code,
-    amount: model.amount,
-    fraction: pairs[findPeakIndex(explainedErrors)].fraction,
+    finding: {
+      code,
+      amount,
+      fraction: pairs[findPeakIndex(explainedErrors)].fraction,
+    },
+    isConclusive:
+      code !== "excessUpstrokePressure" &&
+      amount >= MIN_VISIBLE_TIMING_ERROR_UNITS &&
+      explainedShare >= MIN_CONCLUSIVE_SHARE,
   };
 }

@@ -1,5 +1,5 @@
 import { clamp } from "../../geometry/scalar";
-import { getQuantile } from "../statistics";
+import { getCorrelation, getQuantile } from "../statistics";
 
 /** Quantiles that bound a range without its spikes. */
 const RANGE_RANKS = { low: 0.05, high: 0.95 };
@@ -29,14 +29,17 @@ export function normalizePressures(
 
   const contrast = expectedHigh - getQuantile(expected, RANGE_RANKS.low);
   const high = getQuantile(pressures, RANGE_RANKS.high);
-  const range = high - getQuantile(pressures, RANGE_RANKS.low);
+  // Variation that does not follow the exemplar is a fault, not the writer's range.
+  const range =
+    (high - getQuantile(pressures, RANGE_RANKS.low)) *
+    getCorrelation(pressures, expected);
   // At the upper limit a hairline takes no pressure; it also serves an exemplar of even weight.
   const gain = clamp(
     range / (contrast || Number.EPSILON),
     high * (1 - MAX_HAIRLINE_SHARE),
     high / expectedHigh,
   );
-  return pressures.map(
-    (pressure) => expectedHigh - (high - pressure) / (gain || 1),
+  return pressures.map((pressure) =>
+    Math.max(expectedHigh - (high - pressure) / (gain || 1), 0),
   );
 }

@@ -1,3 +1,4 @@
+import { clamp } from "../../geometry/scalar";
 import type { GuideGeometry } from "../../guide/types";
 import { scoreAttempt } from "../scoreAttempt";
 import {
@@ -115,6 +116,41 @@ describe("pressure", () => {
     expect(
       scoreWithPressure(hairline, createSteadyPress(0.5), 1)?.fault,
     ).not.toBeNull();
+  });
+
+  it("reports dips in a stroke of nearly even weight", () => {
+    const stem = createGuide(PATHS.stem);
+    const points = stem.points.map((point, index) => ({
+      ...point,
+      pressure: 0.55 + (0.25 * index) / stem.points.length,
+    }));
+    const dippedPoints = points.map((point, index) => ({
+      ...point,
+      pressure: point.pressure * (1 - 0.8 * Math.sin(index / 3) ** 2),
+    }));
+    const samples = simulateTrace(dippedPoints, LIGHT_STYLUS);
+    expect(
+      scoreAttempt({ guide: { ...stem, points }, samples })?.fault?.code,
+    ).toBe("pressureVariance");
+  });
+
+  it("reports a late release on a long taper, although it scores well", () => {
+    const stem = createGuide("M0 2L0 0");
+    const taperPoints = (startShare: number): GuideGeometry["points"] =>
+      stem.points.map((point, index) => ({
+        ...point,
+        pressure: clamp(
+          1 - (index / stem.points.length - startShare) / 0.6,
+          0,
+          1,
+        ),
+      }));
+    const result = scoreAttempt({
+      guide: { ...stem, points: taperPoints(0.1) },
+      samples: simulateTrace(taperPoints(0.2), LIGHT_STYLUS),
+    });
+    expect(result?.pressureScore).toBeGreaterThan(85);
+    expect(result?.fault?.code).toBe("latePressureRelease");
   });
 
   it.each(pressureInjections)("reports $code", ({ code, inject }) => {

@@ -42,6 +42,6 @@ export function scorePressure(
   };
   return {
     score: scoreError(blendErrors(errors), TOLERANCE),
-    finding: diagnosePressure(evidence, errors),
+    ...diagnosePressure(evidence, errors),
   };
 }

@@ -132,6 +132,15 @@ describe("shape faults", () => {
     });
   });
 
+  it("does not report an oval that overlaps its start as unclosed", () => {
+    const points = [...oval.points, ...oval.points.slice(1, 5)];
+    const codes = Array.from({ length: 20 }, (_, seed) => {
+      const samples = simulateTrace(points, { ...CAREFUL_FINGER, seed });
+      return scoreAttempt({ guide: oval, samples })?.fault?.code;
+    });
+    expect(codes).not.toContain("unclosedPath");
+  });
+
   it("names a fault through the wander of a careful finger", () => {
     const samples = simulateTrace(
       movePoints(underturn.points, 0, 15),

@@ -1,4 +1,4 @@
-import type { Point } from "../../geometry/point";
+import { getDistance } from "../../geometry/point";
 import { getShear } from "../../guide/sampleGuide";
 import type { Comparison } from "../compareAttempt";
 import { comparePaths } from "../path/comparePaths";
@@ -9,8 +9,9 @@ import {
   shiftPoints,
 } from "../path/polyline";
 import type { SlantMetric } from "../slant/scoreSlant";
+import { getRootMeanSquare } from "../statistics";
 import type { Finding } from "../types";
-import type { PathPair } from "./hypothesis";
+import type { Hypothesis, PathPair } from "./hypothesis";
 import { proposeEndFaults } from "./proposeEndFaults";
 import {
   proposeOffsetFault,
@@ -31,6 +32,28 @@ const MAX_POINT_COUNT = 24;
 const MAX_DRIFT = 0.15;
 /** An earlier, simpler hypothesis wins when it achieves this share of the best one's gain. */
 const MIN_RELATIVE_GAIN = 0.9;
+/** Warping is slow, so only this many models, the nearest without it, are compared in full. */
+const FINALIST_COUNT = 3;
+/** A model this near the best is a finalist too, so that a tie goes to the simpler one. */
+const TIE_MARGIN_PT = 0.5;
+
+/** Returns the root mean square distance between points of equal index. */
+function measureUnwarpedError({ guide, attempt }: Hypothesis): number {
+  return getRootMeanSquare(
+    guide.map((point, index) => getDistance(point, attempt[index])),
+  );
+}
+
+/** Returns the `FINALIST_COUNT` nearest of `hypotheses`, in their given order. */
+function selectFinalists(hypotheses: readonly Hypothesis[]): Hypothesis[] {
+  const errors = hypotheses.map(measureUnwarpedError);
+  const sorted = Float64Array.from(errors).sort();
+  const maxError = Math.max(
+    sorted[FINALIST_COUNT - 1],
+    sorted[0] + TIE_MARGIN_PT,
+  );
+  return hypotheses.filter((_, index) => errors[index] <= maxError);
+}
 
 /** Returns the single fault that best accounts for the attempt's distance from the guide. */
 export function diagnoseShape(
@@ -38,46 +61,43 @@ export function diagnoseShape(
   slant: SlantMetric | null,
 ): Diagnosis {
   const { guide, guidePath, attemptPath, isPositionFree } = comparison;
+  const pointCount = Math.min(guidePath.length, MAX_POINT_COUNT);
   const paths: PathPair = {
-    guide: guidePath,
-    attempt: attemptPath,
+    guide: resamplePoints(guidePath, pointCount),
+    attempt: resamplePoints(attemptPath, pointCount),
+    guidePath,
+    attemptPath,
     guideLength: getLength(guidePath),
     attemptLength: getLength(attemptPath),
     unitSize: guide.transform.unitSize,
   };
-  const reducePoints = (points: Point[]): Point[] =>
-    points.length > MAX_POINT_COUNT
-      ? resamplePoints(points, MAX_POINT_COUNT)
-      : points;
-  const reducedAttempt = reducePoints(attemptPath);
-  const measureError = (
-    modelPoints: Point[],
-    attemptPoints: Point[],
-  ): number => {
-    const model = reducePoints(modelPoints);
-    const attempt =
-      attemptPoints === attemptPath
-        ? reducedAttempt
-        : reducePoints(attemptPoints);
-    const placedModel = isPositionFree
-      ? shiftPoints(model, { x: getCentroidOffset(model, attempt).x, y: 0 })
-      : model;
-    return comparePaths(placedModel, attempt, MAX_DRIFT).error;
+  const placeModel = (hypothesis: Hypothesis): Hypothesis => {
+    if (!isPositionFree) return hypothesis;
+    const { x } = getCentroidOffset(hypothesis.guide, hypothesis.attempt);
+    return { ...hypothesis, guide: shiftPoints(hypothesis.guide, { x, y: 0 }) };
   };
+  const finalists = selectFinalists(
+    [
+      proposeOffsetFault(paths),
+      ...proposeEndFaults(paths),
+      ...proposeProportionFaults(paths, getShear(guide.hand.slantDeg), slant),
+    ].map(placeModel),
+  );
 
-  const hypotheses = [
-    proposeOffsetFault(paths),
-    ...proposeEndFaults(paths),
-    ...proposeProportionFaults(paths, getShear(guide.hand.slantDeg), slant),
-  ];
-  const error = measureError(paths.guide, paths.attempt);
-  const gains = hypotheses.map((hypothesis) =>
-    Math.max(error - measureError(hypothesis.guide, hypothesis.attempt), 0),
+  const { error } = comparePaths(paths.guide, paths.attempt, {
+    maxDrift: MAX_DRIFT,
+  });
+  const gains = finalists.map((model) =>
+    Math.max(
+      error -
+        comparePaths(model.guide, model.attempt, { maxDrift: MAX_DRIFT }).error,
+      0,
+    ),
   );
   const minGain = Math.max(...gains) * MIN_RELATIVE_GAIN;
   const index = gains.findIndex((gain) => gain >= minGain);
   return {
-    finding: hypotheses[index].finding,
+    finding: finalists[index].finding,
     explainedShare: gains[index] / (error || 1),
     residual: error - gains[index],
   };

@@ -5,6 +5,9 @@ import type { Finding } from "../types";
 export interface PathPair {
   guide: Point[];
   attempt: Point[];
+  /** The same paths in more detail, to cut from. */
+  guidePath: Point[];
+  attemptPath: Point[];
   guideLength: number;
   attemptLength: number;
   unitSize: number;

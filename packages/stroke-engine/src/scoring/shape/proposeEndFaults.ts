@@ -1,4 +1,10 @@
-import { getDistance, type Point, translatePoint } from "../../geometry/point";
+import {
+  getDirection,
+  getDistance,
+  getDotProduct,
+  type Point,
+  translatePoint,
+} from "../../geometry/point";
 import { smoothstep } from "../../geometry/scalar";
 import { resamplePoints } from "../path/polyline";
 import type { Finding } from "../types";
@@ -8,31 +14,41 @@ import type { Hypothesis, PathPair } from "./hypothesis";
 const END_REGION = 0.3;
 /** A guide is closed when its ends are within this share of its length. */
 const MAX_CLOSED_GAP_RATIO = 0.03;
+/** Cosine of 60°: a pen that ends within this angle ahead of its start has overlapped it. */
+const MIN_OVERLAP_COSINE = 0.5;
 
 /** Moves the first point of `points` to `target`, and its neighbors less and less. */
 function bendStart(points: readonly Point[], target: Point): Point[] {
   const offset = { x: target.x - points[0].x, y: target.y - points[0].y };
-  return points.map((point, index) =>
+  const bent = points.map((point, index) =>
     translatePoint(
       point,
       offset,
       1 - smoothstep(0, END_REGION, index / (points.length - 1)),
     ),
   );
+  return resamplePoints(bent, points.length);
 }
 
 /** Cuts the longer path to the length of the shorter, keeping its start or its end. */
 function trimLongerPath(
-  { guide, attempt, guideLength, attemptLength }: PathPair,
+  {
+    guide,
+    attempt,
+    guidePath,
+    attemptPath,
+    guideLength,
+    attemptLength,
+  }: PathPair,
   keptEnd: "start" | "end",
 ): Pick<Hypothesis, "guide" | "attempt"> {
   const trimPath = (path: Point[], share: number): Point[] =>
     keptEnd === "start"
-      ? resamplePoints(path, path.length, 0, share)
-      : resamplePoints(path, path.length, 1 - share, 1);
+      ? resamplePoints(path, guide.length, 0, share)
+      : resamplePoints(path, guide.length, 1 - share, 1);
   return attemptLength < guideLength
-    ? { guide: trimPath(guide, attemptLength / guideLength), attempt }
-    : { guide, attempt: trimPath(attempt, guideLength / attemptLength) };
+    ? { guide: trimPath(guidePath, attemptLength / guideLength), attempt }
+    : { guide, attempt: trimPath(attemptPath, guideLength / attemptLength) };
 }
 
 function describeLengthFault({
@@ -82,7 +98,12 @@ export function proposeEndFaults(paths: PathPair): Hypothesis[] {
     { ...trimLongerPath(paths, "end"), finding: startOffset },
     { guide: bendStart(guide, attempt[0]), attempt, finding: startOffset },
   ];
-  if (isClosed) {
+  const isPastEnd =
+    getDotProduct(
+      getDirection(guide[lastIndex - 1], guide[lastIndex]),
+      getDirection(attempt[0], attempt[lastIndex]),
+    ) > MIN_OVERLAP_COSINE;
+  if (isClosed && !isPastEnd) {
     hypotheses.push({
       guide: bendStart([...guide].reverse(), attempt[lastIndex]).reverse(),
       attempt,

@@ -14,9 +14,11 @@ const LEVEL_COUNT = 24;
 /** The share of a limb's height left out at each end, where it turns or the pen lands. */
 const END_MARGIN = 0.1;
 /** Passes that discount the points furthest from the line, such as a serif. */
-const REWEIGHTING_PASS_COUNT = 4;
+const REWEIGHTING_PASS_COUNT = 3;
 /** A point this many median residuals from the line has half weight. */
 const OUTLIER_RESIDUAL_RATIO = 2;
+/** A point within sensor noise of the line is never an outlier. */
+const MIN_OUTLIER_RESIDUAL_PT = 1;
 
 /** Returns the limb's points at evenly spaced heights, so that a flat part has no weight. */
 function sampleLevels(points: readonly Point[], limb: Limb): Point[] {
@@ -73,8 +75,10 @@ export function fitLimb(points: readonly Point[], limb: Limb): LimbFit {
     levels.map(() => 1),
   );
   for (let pass = 0; pass < REWEIGHTING_PASS_COUNT; pass++) {
-    const scale = OUTLIER_RESIDUAL_RATIO * getQuantile(line.residuals, 0.5);
-    if (scale === 0) break;
+    const scale = Math.hypot(
+      OUTLIER_RESIDUAL_RATIO * getQuantile(line.residuals, 0.5),
+      MIN_OUTLIER_RESIDUAL_PT,
+    );
     line = fitLine(
       levels,
       line.residuals.map((residual) => 1 / (1 + (residual / scale) ** 2)),

@@ -13,7 +13,13 @@ export interface SlantFit extends LimbFit {
 /** A limb under this share of the stroke's height is a hook or a wobble. */
 const MIN_LIMB_HEIGHT_RATIO = 0.25;
 /** The side of a narrow oval has a slant; the side of a circle has none. */
-const MAX_CURVATURE = 0.034;
+const MAX_CURVATURE = 0.0348;
+/** A stroke that leans further from upright is a horizontal. */
+const MAX_LEAN_DEG = 65;
+
+export function isFlat(slantDeg: number): boolean {
+  return Math.abs(slantDeg - 90) > MAX_LEAN_DEG;
+}
 
 /** Fits one slant to the limbs of `points` that run in `direction`; null without any. */
 export function fitSlant(

@@ -1,16 +1,18 @@
 import type { Point } from "../../geometry/point";
 import { buildCenterline } from "../path/buildCenterline";
 import { getCentroid, getExtent, isValidPoint } from "../path/polyline";
-import { fitStraightSlant } from "./fitSlant";
+import { fitStraightSlant, isFlat } from "./fitSlant";
 
 /** A stroke is one line when its root mean square distance from it is within this share of its extent. */
 const MAX_LINE_RESIDUAL_RATIO = 0.02;
+/** A line that strays further than sensor noise may have serifs, which the fit of its descents discounts. */
+const MAX_PLAIN_LINE_RESIDUAL_PT = 1.5;
 
-/** Returns the angle of the principal axis, or null when `points` are not a line. */
-function measureLineDeg(
-  points: readonly Point[],
-  extent: number,
-): number | null {
+/** Returns the angle of the principal axis, and the root mean square distance from it. */
+function fitAxis(points: readonly Point[]): {
+  angleDeg: number;
+  residual: number;
+} {
   const center = getCentroid(points);
   let varianceX = 0;
   let varianceY = 0;
@@ -25,10 +27,12 @@ function measureLineDeg(
       varianceY -
       Math.hypot(varianceX - varianceY, 2 * covariance)) /
     2;
-  if (crossVariance > (extent * MAX_LINE_RESIDUAL_RATIO) ** 2) return null;
   const angleDeg =
     (Math.atan2(2 * covariance, varianceX - varianceY) * 90) / Math.PI;
-  return (angleDeg + 180) % 180;
+  return {
+    angleDeg: (angleDeg + 180) % 180,
+    residual: Math.sqrt(Math.max(crossVariance, 0)),
+  };
 }
 
 /**
@@ -40,9 +44,16 @@ export function measureSlantDeg(points: readonly Point[]): number | null {
   if (validPoints.length < 2) return null;
   const extent = getExtent(validPoints);
   if (extent === 0) return null;
+  const { angleDeg, residual } = fitAxis(validPoints);
+  const lineDeg =
+    residual <= extent * MAX_LINE_RESIDUAL_RATIO ? angleDeg : null;
+  if (
+    lineDeg !== null &&
+    (residual <= MAX_PLAIN_LINE_RESIDUAL_PT || isFlat(lineDeg))
+  ) {
+    return lineDeg;
+  }
   return (
-    measureLineDeg(validPoints, extent) ??
-    fitStraightSlant(buildCenterline(validPoints).points)?.slantDeg ??
-    null
+    fitStraightSlant(buildCenterline(validPoints).points)?.slantDeg ?? lineDeg
   );
 }

@@ -2,7 +2,7 @@ import { getArcLengths } from "../../geometry/point";
 import type { Comparison } from "../compareAttempt";
 import { scoreError } from "../statistics";
 import type { Metric } from "../types";
-import { fitSlant, fitStraightSlant, type SlantFit } from "./fitSlant";
+import { fitSlant, fitStraightSlant, isFlat, type SlantFit } from "./fitSlant";
 
 export interface SlantMetric extends Metric {
   /** The shear that takes the guide's slant to the attempt's. */
@@ -11,11 +11,11 @@ export interface SlantMetric extends Metric {
 
 /** Below this height, a finger's ordinary wander outweighs the slant. */
 const MIN_LIMB_HEIGHT_PT = 30;
-/** A flatter stroke is a horizontal, which has no slant. */
-const MAX_LEAN_DEG = 65;
 /** A limb that is less of the stroke than this has a slant only when it runs near the hand's. */
 const MIN_DIAGONAL_SHARE = 0.9;
 const MAX_HAND_DEPARTURE_DEG = 25;
+/** The turns of a curved descent move its average this far from the slant lines that it follows. */
+const MAX_TURN_BIAS_DEG = 10;
 /** The error that scores 50; a third of it, which a teacher starts to see, scores 90. */
 const TOLERANCE_DEG = 9;
 /** A short limb's tolerance is the angle that moves one end this far. */
@@ -28,10 +28,19 @@ function getLimbLength({ tallestLimb, shear }: SlantFit): number {
 function hasSlant(fit: SlantFit, { guide, guideLine }: Comparison): boolean {
   return (
     fit.tallestLimb.height >= MIN_LIMB_HEIGHT_PT &&
-    Math.abs(fit.slantDeg - 90) <= MAX_LEAN_DEG &&
+    !isFlat(fit.slantDeg) &&
     (getLimbLength(fit) >= guideLine.length * MIN_DIAGONAL_SHARE ||
       Math.abs(fit.slantDeg - guide.hand.slantDeg) <= MAX_HAND_DEPARTURE_DEG)
   );
+}
+
+function getTaughtSlantDeg(
+  { slantDeg }: SlantFit,
+  { guide }: Comparison,
+): number {
+  return Math.abs(slantDeg - guide.hand.slantDeg) <= MAX_TURN_BIAS_DEG
+    ? guide.hand.slantDeg
+    : slantDeg;
 }
 
 /** Returns null when the guide has no slant, or the attempt no limb to measure. */
@@ -55,7 +64,7 @@ export function scoreSlant(comparison: Comparison): SlantMetric | null {
     finding: {
       code: "slantDeviation",
       amount: errorDeg,
-      expectedSlantDeg: expected.slantDeg,
+      expectedSlantDeg: getTaughtSlantDeg(expected, comparison),
       fraction:
         (arcLengths[startIndex] + arcLengths[endIndex]) /
         2 /

@@ -43,6 +43,16 @@ describe("smoothness", () => {
     );
   });
 
+  it.each([60, 240])(
+    "does not count 1 pt of sensor noise at %i Hz",
+    (rateHz) => {
+      const samples = simulateTrace(underturn.points, { rateHz, jitterPt: 1 });
+      expect(
+        scoreAttempt({ guide: underturn, samples })?.smoothnessScore,
+      ).toBeGreaterThanOrEqual(98);
+    },
+  );
+
   it("scores one tremor alike at 60 and 240 Hz", () => {
     const [slowScore, fastScore] = [60, 240].map((rateHz) => {
       const samples = displacePoints(

@@ -21,10 +21,14 @@ const MIN_SAMPLE_COUNT = 12;
 const MAX_SAMPLE_SPACING_PT = 16;
 /** A shorter stroke is under two waves of tremor. */
 const MIN_LENGTH_PT = 30;
-/** Whole-point coordinates alone are this far from a smooth line. */
-const SENSOR_NOISE_PT = 0.25;
-/** The tremor that scores 50. */
-const TOLERANCE_PT = 1.7;
+/** The mean distance that 1 pt of sensor noise adds. The writer cannot help it, and its measure varies with the sample count. */
+const SENSOR_NOISE_PT = 0.8;
+/** The tremor beyond sensor noise that scores 50. */
+const TOLERANCE_PT = 1.05;
+/** A sample further from the trend is at a corner, and counts no more than this. */
+const MAX_TREMOR_PT = 3.5;
+/** A section holds enough samples at 60 Hz to average out sensor noise. */
+const MAX_SECTION_LENGTH_PT = 160;
 
 /** Returns the smooth curve under a stroke. Smoothing the remainder again restores the turns that one filter flattens. */
 function buildTrend({ points, length }: Centerline): Point[] {
@@ -49,25 +53,51 @@ function measureTremor(
   const tangents = getTangents(trend);
   const distances = points.map(({ x, y }, pointIndex) => {
     const index = Math.round(line.fractions[pointIndex] * (trend.length - 1));
-    return Math.abs(
+    const offset =
       (x - trend[index].x) * tangents[index].y -
-        (y - trend[index].y) * tangents[index].x,
-    );
+      (y - trend[index].y) * tangents[index].x;
+    return Math.min(Math.abs(offset), MAX_TREMOR_PT);
   });
   return averageByFraction(distances, line.fractions, trend.length);
 }
 
-function getMeanTremor(tremors: readonly (number | null)[]): number {
-  return getMean(tremors.filter((tremor) => tremor !== null));
+/** Returns the mean of `tremors` in each of `count` equal sections. */
+function averageSections(
+  tremors: readonly (number | null)[],
+  count: number,
+): number[] {
+  const sectionLength = tremors.length / count;
+  return Array.from({ length: count }, (_, index) => {
+    const section = tremors
+      .slice(index * sectionLength, (index + 1) * sectionLength + 1)
+      .filter((tremor) => tremor !== null);
+    return section.length > 0 ? getMean(section) : 0;
+  });
+}
+
+/** Returns the mean tremor beyond sensor noise. Each section is measured alone, so that a calm one does not hide a shaky one. */
+function measureExcess(
+  tremors: readonly (number | null)[],
+  { guideSamples, guideLine }: Comparison,
+): number {
+  const count = Math.ceil(guideLine.length / MAX_SECTION_LENGTH_PT);
+  const sections = averageSections(tremors, count);
+  if (Math.max(...sections) <= SENSOR_NOISE_PT) return 0;
+  // The guide's own corners also stand out from a trend. Independent errors add in quadrature.
+  const corners = averageSections(
+    measureTremor(guideSamples, guideLine),
+    count,
+  );
+  return getMean(
+    sections.map((tremor, index) =>
+      Math.max(tremor - Math.hypot(SENSOR_NOISE_PT, corners[index]), 0),
+    ),
+  );
 }
 
 /** Returns null when the stroke is too short or too sparsely sampled to show a tremor. */
-export function scoreSmoothness({
-  guideSamples,
-  guideLine,
-  samples,
-  attemptLine,
-}: Comparison): Metric | null {
+export function scoreSmoothness(comparison: Comparison): Metric | null {
+  const { guideLine, samples, attemptLine } = comparison;
   if (
     guideLine.length < MIN_LENGTH_PT ||
     samples.length <
@@ -76,10 +106,7 @@ export function scoreSmoothness({
     return null;
   }
   const tremors = measureTremor(samples, attemptLine);
-  // The guide's own corners also stand out from a trend.
-  const allowance =
-    getMeanTremor(measureTremor(guideSamples, guideLine)) + SENSOR_NOISE_PT;
-  const amount = Math.max(getMeanTremor(tremors) - allowance, 0);
+  const amount = measureExcess(tremors, comparison);
   const profile = smoothPoints(
     tremors.map((tremor, index) => ({ x: index, y: tremor ?? 0 })),
     SMOOTHING_PASS_COUNT,
