@@ -1,6 +1,6 @@
 import { writeFileSync } from "node:fs";
 import { join } from "node:path";
-import { findStroke, getHandOf } from "@ductus/content";
+import { getHandOf, resolveWordParts } from "@ductus/content";
 import {
   buildExemplarPath,
   fitGuides,
@@ -12,40 +12,36 @@ import { type Colors, palettes } from "@/theme/tokens";
 
 const ICON_SIZE = 1024;
 const ASSET_DIRECTORY = join(__dirname, "../apps/mobile/assets");
-/** Heavier than the hand's own shade, so that the hairlines survive on a home screen. */
-const ICON_NIB_WIDTH = 0.2;
 
-/** Draws the compound curve with its start dot. */
+const hand = getHandOf({ handId: "uncial" });
+const unitGuides = resolveWordParts(hand, ["D"]).map((part) =>
+  sampleGuide(part, hand),
+);
+
+/** Draws the Uncial D with its last stroke in the accent color. */
 function writeIcon(
   fileName: string,
   colors: Colors,
   padding: number,
   background?: string,
 ): void {
-  const stroke = findStroke("copperplate-compound-curve");
-  if (!stroke) throw new Error("The icon's stroke is missing from the catalog");
-  const unitGuide = sampleGuide(
-    { ...stroke, slantDeg: 68 },
-    { ...getHandOf(stroke), nibWidth: ICON_NIB_WIDTH },
-  );
-  const transform = fitGuides(
-    [unitGuide],
-    { width: ICON_SIZE, height: ICON_SIZE },
-    { paddingX: padding, paddingY: padding },
-  );
-  const guide = transformGuide(unitGuide, transform);
-  const [start] = guide.points;
-  const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${ICON_SIZE}" height="${ICON_SIZE}">
-    <path d="${buildExemplarPath(guide)}" fill="${colors.ink}"/>
-    <circle cx="${start.x}" cy="${start.y}" r="${transform.unitSize * 0.1}" fill="${colors.accent}"/>
-  </svg>`;
+  const size = { width: ICON_SIZE, height: ICON_SIZE };
+  const transform = fitGuides(unitGuides, size, {
+    paddingX: padding,
+    paddingY: padding,
+  });
+  const paths = unitGuides.map((guide, index) => {
+    const fill = index === unitGuides.length - 1 ? colors.accent : colors.ink;
+    return `<path d="${buildExemplarPath(transformGuide(guide, transform))}" fill="${fill}"/>`;
+  });
+  const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${ICON_SIZE}" height="${ICON_SIZE}">${paths.join("")}</svg>`;
   writeFileSync(
     join(ASSET_DIRECTORY, fileName),
     new Resvg(svg, { background }).render().asPng(),
   );
 }
 
-writeIcon("icon.png", palettes.light, 130, palettes.light.canvasBackground);
+writeIcon("icon.png", palettes.light, 150, palettes.light.canvasBackground);
 // Android masks an adaptive icon to the middle two thirds.
-writeIcon("adaptive-icon.png", palettes.light, 270);
-writeIcon("splash-dark.png", palettes.dark, 270);
+writeIcon("adaptive-icon.png", palettes.light, 275);
+writeIcon("splash-dark.png", palettes.dark, 275);

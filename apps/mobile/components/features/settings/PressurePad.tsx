@@ -39,7 +39,12 @@ export function PressurePad({
           style={styles.pad}
         >
           {path === "" && input.chunks === null && (
-            <Text variant="secondary" color="textMuted" selectable={false}>
+            <Text
+              variant="secondary"
+              color="textMuted"
+              selectable={false}
+              maxFontSizeMultiplier={1.3}
+            >
               Try a few downstrokes here
             </Text>
           )}
