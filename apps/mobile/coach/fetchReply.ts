@@ -5,7 +5,7 @@ import type { CoachClient } from "./CoachClient";
 import type { ReplyContent } from "./exchange";
 import { getOfflineReply } from "./getOfflineReply";
 
-export const COACH_TIMEOUT_MS = 20_000;
+const COACH_TIMEOUT_MS = 20_000;
 
 async function askIfConnected(
   client: CoachClient,

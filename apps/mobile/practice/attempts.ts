@@ -22,7 +22,7 @@ export function getPartResults(attempt: Attempt | undefined): AttemptResult[] {
   return attempt?.inkStrokes.flatMap((inkStroke) => inkStroke.results) ?? [];
 }
 
-export function isAttemptComplete(
+function isAttemptComplete(
   attempt: Attempt | undefined,
   partCount: number,
 ): boolean {

@@ -30,7 +30,6 @@ const practiceDaySchema = z.object({
 });
 
 export type ExerciseProgress = z.infer<typeof exerciseProgressSchema>;
-export type PracticeDay = z.infer<typeof practiceDaySchema>;
 
 export const exerciseProgressStore = createRecordStore(
   "exercise-progress",

@@ -48,7 +48,7 @@ export function getHandSubjects(hand: Hand): SheetSubject[] {
   ];
 }
 
-export function getExerciseSubjects(exercise: Exercise): SheetSubject[] {
+function getExerciseSubjects(exercise: Exercise): SheetSubject[] {
   const { id, hand, name } = exercise;
   return [
     { id, hand, label: name, title: name, exercises: [exercise] },

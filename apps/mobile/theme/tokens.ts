@@ -60,7 +60,6 @@ export const fontFamily = {
 export const MIN_TOUCH_SIZE = 44;
 export const PRESSED_OPACITY = 0.6;
 export const DISABLED_OPACITY = 0.4;
-export const MOTION_DURATION_MS = 200;
 
 /** Content widths on a tablet: one column of prose, or a grid of cards. */
 export const maxContentWidth = { text: 720, grid: 1120 } as const;

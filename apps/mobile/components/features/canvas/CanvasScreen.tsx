@@ -6,7 +6,7 @@ import { PlayButton } from "@/components/features/ink/PlayButton";
 import { useDemonstration } from "@/components/features/ink/useDemonstration";
 import { contentColumn, Screen, StackHeader } from "@/components/layout";
 import { IconButton } from "@/components/ui";
-import { openNewNote, openPracticeSheet } from "@/lib/links";
+import { openPracticeSheet } from "@/lib/links";
 import { useLayoutSize } from "@/lib/useLayoutSize";
 import { findPartStroke } from "@/practice/describeFeedback";
 import { type Exercise, getFigureGuides } from "@/practice/exercise";
@@ -15,8 +15,9 @@ import { usePreferences } from "@/settings/usePreferences";
 import { useTheme } from "@/theme/ThemeProvider";
 import { spacing } from "@/theme/tokens";
 import { AttemptFeedback } from "./AttemptFeedback";
+import { AttemptPrompt } from "./AttemptPrompt";
 import { CanvasSheet } from "./CanvasSheet";
-import { type CanvasTool, CanvasToolbar } from "./CanvasToolbar";
+import { CanvasToolbar } from "./CanvasToolbar";
 import { LatestNoteLine } from "./LatestNoteLine";
 import { StrokeAdvice } from "./StrokeAdvice";
 
@@ -47,49 +48,8 @@ export function CanvasScreen({ exercise }: { exercise: Exercise }): ReactNode {
     height < minHeight || fontScale > FULL_FEEDBACK.maxFontScale;
   // The panel stands on the side away from the writing hand.
   const landscapeDirection = isLeftHanded ? "row" : "row-reverse";
-  const noteStrokeId = findPartStroke(
-    exercise,
-    session.feedback?.partIndex ?? 0,
-  )?.id;
   const hasAdvice = isLandscape && height >= MIN_ADVICE_HEIGHT;
   const currentStroke = findPartStroke(exercise, session.partIndex);
-  const isEmpty = session.attempts.length === 0;
-  const tools: CanvasTool[] = [
-    {
-      text: "Undo",
-      label: "Undo last stroke",
-      icon: "arrow-undo-outline",
-      isDisabled: isEmpty,
-      onPress: session.undo,
-    },
-    {
-      text: "Clear",
-      label: "Clear",
-      icon: "trash-outline",
-      isDisabled: isEmpty,
-      onPress: session.clear,
-    },
-    {
-      text: "Guide",
-      label: "Show guide",
-      icon: "eye-outline",
-      isOn: session.isGuideVisible,
-      onPress: session.toggleGuide,
-    },
-    {
-      text: "Slant",
-      label: "Show slant lines",
-      icon: "reorder-three-outline",
-      isOn: hasSlantLines,
-      onPress: () => setHasSlantLines(!hasSlantLines),
-    },
-    {
-      text: "Save note",
-      label: "Save attempt note",
-      icon: "create-outline",
-      onPress: () => openNewNote({ strokeId: noteStrokeId }),
-    },
-  ];
 
   return (
     <Screen>
@@ -143,13 +103,25 @@ export function CanvasScreen({ exercise }: { exercise: Exercise }): ReactNode {
             { paddingBottom: Math.max(insets.bottom, spacing.md) },
           ]}
         >
-          <AttemptFeedback
+          {session.feedback ? (
+            <AttemptFeedback
+              exercise={exercise}
+              feedback={session.feedback}
+              isCompact={isCompact}
+            />
+          ) : (
+            <AttemptPrompt
+              exercise={exercise}
+              isGuideVisible={session.isGuideVisible}
+              isCompact={isCompact}
+            />
+          )}
+          <CanvasToolbar
             exercise={exercise}
-            feedback={session.feedback}
-            isGuideVisible={session.isGuideVisible}
-            isCompact={isCompact}
+            session={session}
+            hasSlantLines={hasSlantLines}
+            onToggleSlantLines={() => setHasSlantLines(!hasSlantLines)}
           />
-          <CanvasToolbar tools={tools} />
           {hasAdvice && currentStroke && (
             <StrokeAdvice stroke={currentStroke} />
           )}

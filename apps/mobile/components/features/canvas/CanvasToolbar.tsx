@@ -1,11 +1,15 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Icon, type IconName, Text, Touchable } from "@/components/ui";
+import { openNewNote } from "@/lib/links";
+import { findPartStroke } from "@/practice/describeFeedback";
+import type { Exercise } from "@/practice/exercise";
+import type { PracticeSession } from "@/practice/usePracticeSession";
 import { usePreferences } from "@/settings/usePreferences";
 import { useTheme } from "@/theme/ThemeProvider";
 import { MIN_TOUCH_SIZE, radius, spacing } from "@/theme/tokens";
 
-export interface CanvasTool {
+interface CanvasTool {
   text: string;
   label: string;
   icon: IconName;
@@ -15,12 +19,64 @@ export interface CanvasTool {
   onPress: () => void;
 }
 
+interface CanvasToolbarProps {
+  exercise: Exercise;
+  session: PracticeSession;
+  hasSlantLines: boolean;
+  onToggleSlantLines: () => void;
+}
+
+function listTools({
+  exercise,
+  session,
+  hasSlantLines,
+  onToggleSlantLines,
+}: CanvasToolbarProps): CanvasTool[] {
+  const isEmpty = session.attempts.length === 0;
+  const noteStrokeId = findPartStroke(
+    exercise,
+    session.feedback?.partIndex ?? 0,
+  )?.id;
+  return [
+    {
+      text: "Undo",
+      label: "Undo last stroke",
+      icon: "arrow-undo-outline",
+      isDisabled: isEmpty,
+      onPress: session.undo,
+    },
+    {
+      text: "Clear",
+      label: "Clear",
+      icon: "trash-outline",
+      isDisabled: isEmpty,
+      onPress: session.clear,
+    },
+    {
+      text: "Guide",
+      label: "Show guide",
+      icon: "eye-outline",
+      isOn: session.isGuideVisible,
+      onPress: session.toggleGuide,
+    },
+    {
+      text: "Slant",
+      label: "Show slant lines",
+      icon: "reorder-three-outline",
+      isOn: hasSlantLines,
+      onPress: onToggleSlantLines,
+    },
+    {
+      text: "Save note",
+      label: "Save attempt note",
+      icon: "create-outline",
+      onPress: () => openNewNote({ strokeId: noteStrokeId }),
+    },
+  ];
+}
+
 /** The first tools sit furthest from the writing hand's palm. */
-export function CanvasToolbar({
-  tools,
-}: {
-  tools: readonly CanvasTool[];
-}): ReactNode {
+export function CanvasToolbar(props: CanvasToolbarProps): ReactNode {
   const { colors } = useTheme();
   const { isLeftHanded } = usePreferences();
   return (
@@ -28,41 +84,43 @@ export function CanvasToolbar({
       role="toolbar"
       style={{ flexDirection: isLeftHanded ? "row-reverse" : "row" }}
     >
-      {tools.map(({ text, label, icon, isOn, isDisabled, onPress }) => (
-        <Touchable
-          key={text}
-          label={label}
-          role={isOn === undefined ? "button" : "switch"}
-          aria-checked={isOn}
-          disabled={isDisabled}
-          onPress={onPress}
-          style={styles.tool}
-        >
-          <View
-            style={[
-              styles.circle,
-              {
-                backgroundColor: isOn ? colors.textPrimary : colors.surface,
-                borderColor: colors.border,
-              },
-            ]}
+      {listTools(props).map(
+        ({ text, label, icon, isOn, isDisabled, onPress }) => (
+          <Touchable
+            key={text}
+            label={label}
+            role={isOn === undefined ? "button" : "switch"}
+            aria-checked={isOn}
+            disabled={isDisabled}
+            onPress={onPress}
+            style={styles.tool}
           >
-            <Icon
-              name={icon}
-              size={21}
-              color={isOn ? "textInverse" : "textSecondary"}
-            />
-          </View>
-          <Text
-            variant="caption"
-            color={isOn ? "textPrimary" : "textSecondary"}
-            numberOfLines={1}
-            maxFontSizeMultiplier={1.1}
-          >
-            {text}
-          </Text>
-        </Touchable>
-      ))}
+            <View
+              style={[
+                styles.circle,
+                {
+                  backgroundColor: isOn ? colors.textPrimary : colors.surface,
+                  borderColor: colors.border,
+                },
+              ]}
+            >
+              <Icon
+                name={icon}
+                size={21}
+                color={isOn ? "textInverse" : "textSecondary"}
+              />
+            </View>
+            <Text
+              variant="caption"
+              color={isOn ? "textPrimary" : "textSecondary"}
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.1}
+            >
+              {text}
+            </Text>
+          </Touchable>
+        ),
+      )}
     </View>
   );
 }
