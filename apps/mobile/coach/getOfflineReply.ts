@@ -5,6 +5,7 @@ import { createLexicon, type Lexicon } from "./offline/createLexicon";
 import { findReference } from "./offline/findReference";
 import { type Conversation, rankAnswers } from "./offline/rankAnswers";
 import { renderReference } from "./offline/renderReference";
+import { tokenizeAnswers } from "./offline/tokenizeAnswers";
 import { Vocabulary } from "./offline/Vocabulary";
 
 export interface OfflineRequest {
@@ -35,10 +36,11 @@ let cachedKnowledge: Knowledge | undefined;
 function getKnowledge(): Knowledge {
   if (!cachedKnowledge) {
     const lexicon = createLexicon();
+    const answers = tokenizeAnswers();
     cachedKnowledge = {
       lexicon,
-      vocabulary: new Vocabulary(),
-      index: new AnswerIndex(lexicon),
+      vocabulary: new Vocabulary(answers),
+      index: new AnswerIndex(answers, lexicon),
     };
   }
   return cachedKnowledge;

@@ -25,11 +25,11 @@ export const FAULT_SUMMARIES: Record<
   },
   endOvershoot: {
     name: "running past the end",
-    question: "My stroke overshoots the line. How do I fix it?",
+    question: "I overshoot and go past the line. How do I stop in time?",
   },
   unclosedPath: {
     name: "leaving it open",
-    question: "My oval is not closed and leaves a gap. How do I fix it?",
+    question: "My oval is not closed. How do I make the ends meet?",
   },
   baselineOffset: {
     name: "sitting too high or low",
@@ -68,10 +68,10 @@ export const FAULT_SUMMARIES: Record<
   },
   pressureVariance: {
     name: "uneven weight",
-    question: "The weight of my downstrokes is uneven. How do I fix it?",
+    question: "This stroke has uneven weight. How do I keep a steady pressure?",
   },
   jitter: {
     name: "a shaky line",
-    question: "My lines are shaky. How do I steady them?",
+    question: "My line is shaky and wobbly. How do I make it smoother?",
   },
 };

@@ -65,10 +65,14 @@ class WordRules(ContentModel):
 class TopicWords(ContentModel):
     specific: dict[str, str]
     related: dict[str, str]
+    everyday: dict[str, str]
     unrelated: dict[str, str]
+    other_subjects: dict[str, str]
     neutral: str
     override: str
     simile: str
+    inquiry: str
+    description: str
 
 
 class ToolCue(ContentModel):

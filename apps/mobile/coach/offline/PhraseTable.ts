@@ -18,7 +18,8 @@ export class PhraseTable<Value> {
       for (const stems of splitList(phrases).map(splitStems)) {
         const key = stems.join(" ");
         const values = this.valuesByPhrase.get(key) ?? [];
-        this.valuesByPhrase.set(key, [...new Set([...values, value])]);
+        if (!values.includes(value)) values.push(value);
+        this.valuesByPhrase.set(key, values);
         const maxLength = this.maxLengthByFirstStem.get(stems[0]) ?? 0;
         this.maxLengthByFirstStem.set(
           stems[0],
@@ -63,7 +64,8 @@ export class PhraseTable<Value> {
     stems: string[],
     startIndex: number,
   ): PhraseMatch<Value> | undefined {
-    const maxLength = this.maxLengthByFirstStem.get(stems[startIndex]) ?? 0;
+    const maxLength = this.maxLengthByFirstStem.get(stems[startIndex]);
+    if (maxLength === undefined) return undefined;
     const maxEndIndex = Math.min(startIndex + maxLength, stems.length);
     for (let endIndex = maxEndIndex; endIndex > startIndex; endIndex--) {
       const values = this.valuesByPhrase.get(

@@ -3,13 +3,17 @@ import {
   coachSynonyms,
   coachTopicWords,
   coachWordRules,
-  offlineAnswers,
   splitStems,
-  splitWords,
   stemWord,
   strokes,
 } from "@ductus/content";
 import SearchableMap from "minisearch/SearchableMap";
+import { joinPairs } from "./joinPairs";
+import {
+  type TokenizedAnswer,
+  type Tokens,
+  tokenizeText,
+} from "./tokenizeAnswers";
 
 /** A shorter unknown word is more often another word than a misspelling. */
 const MIN_CORRECTED_LENGTH = 4;
@@ -22,64 +26,87 @@ function sortLetters(word: string): string {
 
 function isPlausible(word: string, candidate: string, edits: number): boolean {
   return (
-    word[0] === candidate[0] &&
-    (edits === 1 ||
-      word.length >= MIN_TWO_EDIT_LENGTH ||
-      sortLetters(word) === sortLetters(candidate))
+    edits === 1 ||
+    word.length >= MIN_TWO_EDIT_LENGTH ||
+    sortLetters(word) === sortLetters(candidate)
   );
 }
+
+const LISTED_TEXTS = [
+  coachWordRules.stopWords,
+  coachTopicWords.neutral,
+  ...coachSynonyms,
+  ...Object.values(coachTopicWords.specific),
+  ...Object.values(coachTopicWords.related),
+  ...coachReference.facts.map((fact) => fact.cues),
+  ...strokes.map((stroke) => stroke.name),
+];
+const OTHER_SUBJECT_TEXTS = [
+  ...Object.values(coachTopicWords.everyday),
+  ...Object.values(coachTopicWords.unrelated),
+  ...Object.values(coachTopicWords.otherSubjects),
+  coachTopicWords.override,
+];
 
 /** Every word of the coach's content, for recognizing and correcting a question's words. */
 export class Vocabulary {
   /** A stem that only a word list contains maps to an empty set. */
   readonly answerIdsByStem = new Map<string, Set<string>>();
-  private readonly countsByWord: SearchableMap<number>;
-  /** Correctly spelled words from other subjects: "bread" is not "broad". */
-  private readonly unrelatedStems = new Set(
-    [
-      ...Object.values(coachTopicWords.unrelated),
-      coachTopicWords.override,
-    ].flatMap(splitStems),
-  );
+  /** Adjacent stems in the answers' keywords, titles and sample questions. */
+  readonly cuePairs = new Set<string>();
+  /** Words that other subjects use. They are spelled correctly: "bread" is not "broad". */
+  readonly otherSubjectStems = new Set(OTHER_SUBJECT_TEXTS.flatMap(splitStems));
+  private readonly countsByWord = new Map<string, number>();
+  /** A correction keeps the first letter. Each tree is built on first use. */
+  private readonly wordTreesByInitial = new Map<
+    string,
+    SearchableMap<number>
+  >();
 
-  constructor() {
-    const counts = new Map<string, number>();
-    const addTexts = (texts: string[], answerId?: string): void => {
-      for (const word of splitWords(texts.join(" "))) {
-        counts.set(word, (counts.get(word) ?? 0) + 1);
-        const stem = stemWord(word);
-        const answerIds = this.answerIdsByStem.get(stem) ?? new Set();
-        if (answerId) answerIds.add(answerId);
-        this.answerIdsByStem.set(stem, answerIds);
+  constructor(answers: TokenizedAnswer[]) {
+    for (const { answer, keywords, questions, text } of answers) {
+      for (const cue of [...keywords, ...questions]) {
+        this.addTokens(cue, answer.id);
+        for (const pair of joinPairs(cue.stems)) this.cuePairs.add(pair);
       }
-    };
-    for (const { id, title, text, keywords, questions } of offlineAnswers) {
-      addTexts([title, text, ...keywords, ...questions], id);
+      this.addTokens(text, answer.id);
     }
-    addTexts([
-      coachWordRules.stopWords,
-      coachTopicWords.neutral,
-      ...coachSynonyms,
-      ...Object.values(coachTopicWords.specific),
-      ...Object.values(coachTopicWords.related),
-      ...coachReference.facts.map((fact) => fact.cues),
-      ...strokes.map((stroke) => stroke.name),
-    ]);
-    this.countsByWord = SearchableMap.from(counts);
+    this.addTokens(tokenizeText(LISTED_TEXTS.join(" ")));
   }
 
   /** Returns the nearest known word, then the most frequent, or `word` itself. */
   correctWord(word: string): string {
     const stem = stemWord(word);
     const isKnown =
-      this.answerIdsByStem.has(stem) || this.unrelatedStems.has(stem);
+      this.answerIdsByStem.has(stem) || this.otherSubjectStems.has(stem);
     if (isKnown || word.length < MIN_CORRECTED_LENGTH) return word;
-    const [nearest] = [...this.countsByWord.fuzzyGet(word, 2)]
+    const [nearest] = [...this.getWordTree(word[0]).fuzzyGet(word, 2)]
       .map(([candidate, [count, edits]]) => ({ candidate, count, edits }))
       .filter(({ candidate, edits }) => isPlausible(word, candidate, edits))
       .sort(
         (left, right) => left.edits - right.edits || right.count - left.count,
       );
     return nearest?.candidate ?? word;
+  }
+
+  private getWordTree(initial: string): SearchableMap<number> {
+    const wordTree =
+      this.wordTreesByInitial.get(initial) ??
+      SearchableMap.from(
+        [...this.countsByWord].filter(([word]) => word[0] === initial),
+      );
+    this.wordTreesByInitial.set(initial, wordTree);
+    return wordTree;
+  }
+
+  private addTokens({ words, stems }: Tokens, answerId?: string): void {
+    for (const word of words) {
+      this.countsByWord.set(word, (this.countsByWord.get(word) ?? 0) + 1);
+    }
+    for (const stem of stems) {
+      const answerIds = this.answerIdsByStem.get(stem) ?? new Set();
+      if (answerId) answerIds.add(answerId);
+      this.answerIdsByStem.set(stem, answerIds);
+    }
   }
 }

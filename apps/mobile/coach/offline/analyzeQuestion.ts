@@ -33,7 +33,7 @@ export function analyzeQuestion(
   );
   return {
     stems,
-    topic: classifyTopic(stems, vocabulary.answerIdsByStem, lexicon),
+    topic: classifyTopic(stems, vocabulary, lexicon),
     handIds: findHandIds(stems, lexicon),
   };
 }

@@ -11,7 +11,9 @@ import {
 } from "@ductus/content";
 import { PhraseTable } from "./PhraseTable";
 
-export type TopicClass = "specific" | "related" | "unrelated";
+const TOPIC_CLASSES = ["specific", "related", "everyday", "unrelated"] as const;
+
+export type TopicClass = (typeof TOPIC_CLASSES)[number];
 
 /** The coach's word lists, compiled for matching against stems. */
 export interface Lexicon {
@@ -21,6 +23,12 @@ export interface Lexicon {
   topicWords: PhraseTable<TopicClass>;
   /** Words that are as common in other subjects as in calligraphy. */
   neutralStems: Set<string>;
+  /** Values are the names of the other subjects that use a word. */
+  otherSubjects: PhraseTable<string>;
+  /** Words that questions about any subject use: "what", "is". */
+  inquiryStems: Set<string>;
+  /** Words that suggest a learner describing a result: "look", "keep". */
+  descriptionStems: Set<string>;
   /** Values are hand ids. */
   handNames: PhraseTable<string>;
   /** Values are the ids of the hands that a name or a tool implies. */
@@ -36,8 +44,6 @@ export interface Lexicon {
   retryCues: PhraseTable<true>;
   thanksCues: PhraseTable<true>;
 }
-
-const TOPIC_CLASSES: TopicClass[] = ["specific", "related", "unrelated"];
 
 export function createLexicon(): Lexicon {
   const handNames: [string, string][] = [
@@ -58,6 +64,14 @@ export function createLexicon(): Lexicon {
       ]),
     ),
     neutralStems: new Set(splitStems(coachTopicWords.neutral)),
+    otherSubjects: new PhraseTable(
+      Object.entries(coachTopicWords.otherSubjects).map(([name, words]) => [
+        words,
+        name,
+      ]),
+    ),
+    inquiryStems: new Set(splitStems(coachTopicWords.inquiry)),
+    descriptionStems: new Set(splitStems(coachTopicWords.description)),
     handNames: new PhraseTable(handNames),
     handCues: new PhraseTable([
       ...handNames.map(([names, id]): [string, string[]] => [names, [id]]),

@@ -1,4 +1,5 @@
 import type { Lexicon } from "./createLexicon";
+import { joinPairs } from "./joinPairs";
 
 export interface Terms {
   words: string[];
@@ -12,7 +13,7 @@ export interface Terms {
 export function extractTerms(stems: string[], lexicon: Lexicon): Terms {
   return {
     words: stems.filter((stem) => !lexicon.stopStems.has(stem)),
-    pairs: stems.slice(1).map((stem, index) => stems[index] + stem),
+    pairs: joinPairs(stems),
     concepts: lexicon.synonyms.findValues(stems).map((index) => `syn${index}`),
   };
 }

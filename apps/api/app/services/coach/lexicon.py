@@ -12,6 +12,8 @@ class Lexicon:
 
         self.stop_stems = set(tokenizer.split_stems(content.word_rules.stop_words))
         self.neutral_stems = set(tokenizer.split_stems(topics.neutral))
+        self.inquiry_stems = set(tokenizer.split_stems(topics.inquiry))
+        self.description_stems = set(tokenizer.split_stems(topics.description))
         self.reference_filler = set(tokenizer.split_stems(reference.filler))
 
         self.synonyms = PhraseTable(
@@ -22,8 +24,13 @@ class Lexicon:
             [
                 (", ".join(topics.specific.values()), "specific"),
                 (", ".join(topics.related.values()), "related"),
+                (", ".join(topics.everyday.values()), "everyday"),
                 (", ".join(topics.unrelated.values()), "unrelated"),
             ],
+        )
+        # Values are the names of the other subjects that use a word.
+        self.other_subjects = PhraseTable(
+            tokenizer, ((words, name) for name, words in topics.other_subjects.items())
         )
 
         hand_names = [(hand.name, hand.id) for hand in content.hands]

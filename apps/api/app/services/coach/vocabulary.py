@@ -1,4 +1,5 @@
 from collections import Counter
+from itertools import pairwise
 
 from sqlalchemy import Connection, text
 
@@ -38,11 +39,16 @@ class Vocabulary:
         self.counts_by_word = Counter[str]()
         # A stem that only a word list contains maps to an empty set.
         self.answer_ids_by_stem: dict[str, set[str]] = {}
+        # Adjacent stems in the answers' keywords, titles and sample questions.
+        self.cue_pairs: set[str] = set()
         self._stems_by_word: dict[str, str] = {}
 
         for answer in content.answers:
-            texts = [answer.title, answer.text, *answer.keywords, *answer.questions]
-            self._add_texts(texts, {answer.id})
+            cues = [answer.title, *answer.keywords, *answer.questions]
+            self._add_texts([*cues, answer.text], {answer.id})
+            for cue in cues:
+                stems = map(self.get_stem, tokenizer.split_words(cue))
+                self.cue_pairs.update(left + right for left, right in pairwise(stems))
         topics = content.topic_words
         self._add_texts(
             [
@@ -56,12 +62,17 @@ class Vocabulary:
             ],
             set(),
         )
-        # Correctly spelled words from other subjects: "bread" is not "broad".
-        unrelated_text = " ".join([*topics.unrelated.values(), topics.override])
-        self._known_stems = {
-            *self.answer_ids_by_stem,
-            *tokenizer.split_stems(unrelated_text),
-        }
+        other_subject_texts = [
+            *topics.everyday.values(),
+            *topics.unrelated.values(),
+            *topics.other_subjects.values(),
+            topics.override,
+        ]
+        # Words that other subjects use. They need no correction: "bread", not "broad".
+        self.other_subject_stems = set(
+            tokenizer.split_stems(" ".join(other_subject_texts))
+        )
+        self._known_stems = {*self.answer_ids_by_stem, *self.other_subject_stems}
 
     def get_stem(self, word: str) -> str:
         return self._stems_by_word.get(word) or self._tokenizer.stem_word(word)
