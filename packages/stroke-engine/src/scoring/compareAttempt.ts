@@ -1,5 +1,4 @@
 import type { Point } from "../geometry/point";
-import { clamp } from "../geometry/scalar";
 import type { GuideGeometry } from "../guide/types";
 import type { PointerSample } from "../types";
 import { buildCenterline, type Centerline } from "./path/buildCenterline";
@@ -30,9 +29,9 @@ export interface Comparison extends PathComparison {
 }
 
 const GUIDE_SAMPLE_STEP_PT = 2.5;
-export const PATH_STEP_PT = 6;
-/** The upper limit bounds the time, which grows with the square of the count. */
-const PATH_POINT_COUNT = { min: 16, max: 64 };
+const PATH_STEP_PT = 10;
+/** The base count resolves the tight turns of a short stroke. The upper limit bounds the time, which grows with the square of the count. */
+const PATH_POINT_COUNT = { base: 10, max: 64 };
 
 /** `input.samples` must be finite and not empty. */
 export function compareAttempt(input: AttemptInput): Comparison {
@@ -43,9 +42,8 @@ export function compareAttempt(input: AttemptInput): Comparison {
   );
   const guideLine = buildCenterline(guideSamples);
   const attemptLine = buildCenterline(samples);
-  const pointCount = clamp(
-    Math.round(guideLine.length / PATH_STEP_PT),
-    PATH_POINT_COUNT.min,
+  const pointCount = Math.min(
+    PATH_POINT_COUNT.base + Math.round(guideLine.length / PATH_STEP_PT),
     PATH_POINT_COUNT.max,
   );
   const attemptPath = resamplePoints(attemptLine.points, pointCount);

@@ -2,6 +2,7 @@ import { getBounds } from "../../geometry/bounds";
 import {
   getArcLengths,
   getDirection,
+  getDistance,
   interpolatePoint,
   type Point,
 } from "../../geometry/point";
@@ -14,7 +15,11 @@ export function isValidPoint({ x, y }: Point): boolean {
 }
 
 export function getLength(points: readonly Point[]): number {
-  return getArcLengths(points)[points.length - 1];
+  let length = 0;
+  for (let index = 1; index < points.length; index++) {
+    length += getDistance(points[index - 1], points[index]);
+  }
+  return length;
 }
 
 /** Returns the diagonal of the bounding box. */

@@ -1,7 +1,7 @@
 import { getArcLengths } from "../../geometry/point";
 import { interpolate } from "../../geometry/scalar";
 import type { GuidePoint } from "../../guide/types";
-import { type Comparison, PATH_STEP_PT } from "../compareAttempt";
+import type { Comparison } from "../compareAttempt";
 import type { IndexPair } from "../path/alignPoints";
 import { comparePaths } from "../path/comparePaths";
 import { getCentroidOffset, getTangents, shiftPoints } from "../path/polyline";
@@ -19,6 +19,8 @@ export interface PressurePair {
 
 /** The upward component, about 15°, above which the guide is an upstroke. */
 const MIN_RISE = 0.25;
+/** A smaller offset barely changes the pairing. */
+const MIN_OFFSET_PT = 6;
 
 /** Returns the exemplar's pressure at `count` evenly spaced points. */
 export function resamplePressures(
@@ -48,7 +50,7 @@ function pairCenteredPaths({
   error,
 }: Comparison): IndexPair[] {
   const offset = getCentroidOffset(guidePath, attemptPath);
-  if (Math.hypot(offset.x, offset.y) < PATH_STEP_PT) return pairs;
+  if (Math.hypot(offset.x, offset.y) < MIN_OFFSET_PT) return pairs;
   const centered = comparePaths(shiftPoints(guidePath, offset), attemptPath);
   return centered.error < error ? centered.pairs : pairs;
 }

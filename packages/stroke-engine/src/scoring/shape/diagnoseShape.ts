@@ -1,4 +1,4 @@
-import { getDistance } from "../../geometry/point";
+import { getDistance, type Point } from "../../geometry/point";
 import { getShear } from "../../guide/sampleGuide";
 import type { Comparison } from "../compareAttempt";
 import { comparePaths } from "../path/comparePaths";
@@ -29,7 +29,7 @@ export interface Diagnosis {
 /** Enough to tell faults apart, and few enough to compare ten models quickly. */
 const MAX_POINT_COUNT = 24;
 /** The right model needs little warping. */
-const MAX_DRIFT = 0.15;
+const MAX_DRIFT = 0.12;
 /** An earlier, simpler hypothesis wins when it achieves this share of the best one's gain. */
 const MIN_RELATIVE_GAIN = 0.9;
 /** Warping is slow, so only this many models, the nearest without it, are compared in full. */
@@ -61,10 +61,13 @@ export function diagnoseShape(
   slant: SlantMetric | null,
 ): Diagnosis {
   const { guide, guidePath, attemptPath, isPositionFree } = comparison;
-  const pointCount = Math.min(guidePath.length, MAX_POINT_COUNT);
+  const reducePoints = (points: Point[]): Point[] =>
+    points.length > MAX_POINT_COUNT
+      ? resamplePoints(points, MAX_POINT_COUNT)
+      : points;
   const paths: PathPair = {
-    guide: resamplePoints(guidePath, pointCount),
-    attempt: resamplePoints(attemptPath, pointCount),
+    guide: reducePoints(guidePath),
+    attempt: reducePoints(attemptPath),
     guidePath,
     attemptPath,
     guideLength: getLength(guidePath),

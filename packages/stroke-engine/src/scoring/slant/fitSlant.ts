@@ -56,7 +56,10 @@ export function fitSlant(
 }
 
 /** Fits the descents, or the ascents of a stroke that only rises; null when they are not straight. */
-export function fitStraightSlant(points: readonly Point[]): SlantFit | null {
+export function fitStraightSlant(
+  points: readonly Point[],
+  curvatureMargin = 0,
+): SlantFit | null {
   const fit = fitSlant(points, 1) ?? fitSlant(points, -1);
-  return fit && fit.curvature <= MAX_CURVATURE ? fit : null;
+  return fit && fit.curvature <= MAX_CURVATURE + curvatureMargin ? fit : null;
 }

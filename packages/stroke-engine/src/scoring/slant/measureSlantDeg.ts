@@ -7,6 +7,8 @@ import { fitStraightSlant, isFlat } from "./fitSlant";
 const MAX_LINE_RESIDUAL_RATIO = 0.02;
 /** A line that strays further than sensor noise may have serifs, which the fit of its descents discounts. */
 const MAX_PLAIN_LINE_RESIDUAL_PT = 1.5;
+/** Sensor noise adds this much, which must not turn a stroke with a slant into a round one. */
+const NOISE_CURVATURE = 0.003;
 
 /** Returns the angle of the principal axis, and the root mean square distance from it. */
 function fitAxis(points: readonly Point[]): {
@@ -54,6 +56,7 @@ export function measureSlantDeg(points: readonly Point[]): number | null {
     return lineDeg;
   }
   return (
-    fitStraightSlant(buildCenterline(validPoints).points)?.slantDeg ?? lineDeg
+    fitStraightSlant(buildCenterline(validPoints).points, NOISE_CURVATURE)
+      ?.slantDeg ?? lineDeg
   );
 }

@@ -14,6 +14,8 @@ const MIN_LIMB_HEIGHT_PT = 30;
 /** A limb that is less of the stroke than this has a slant only when it runs near the hand's. */
 const MIN_DIAGONAL_SHARE = 0.9;
 const MAX_HAND_DEPARTURE_DEG = 25;
+/** A rounder limb has a slant only when it follows the slant lines, as an oval's side does. */
+const MAX_DEPARTING_CURVATURE = 0.03;
 /** The turns of a curved descent move its average this far from the slant lines that it follows. */
 const MAX_TURN_BIAS_DEG = 10;
 /** The error that scores 50; a third of it, which a teacher starts to see, scores 90. */
@@ -26,11 +28,15 @@ function getLimbLength({ tallestLimb, shear }: SlantFit): number {
 }
 
 function hasSlant(fit: SlantFit, { guide, guideLine }: Comparison): boolean {
+  const maxDepartureDeg =
+    fit.curvature <= MAX_DEPARTING_CURVATURE
+      ? MAX_HAND_DEPARTURE_DEG
+      : MAX_TURN_BIAS_DEG;
   return (
     fit.tallestLimb.height >= MIN_LIMB_HEIGHT_PT &&
     !isFlat(fit.slantDeg) &&
     (getLimbLength(fit) >= guideLine.length * MIN_DIAGONAL_SHARE ||
-      Math.abs(fit.slantDeg - guide.hand.slantDeg) <= MAX_HAND_DEPARTURE_DEG)
+      Math.abs(fit.slantDeg - guide.hand.slantDeg) <= maxDepartureDeg)
   );
 }
 

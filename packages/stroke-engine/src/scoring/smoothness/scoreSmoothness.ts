@@ -15,7 +15,7 @@ const TREND_STEP_PT = 6;
 /** Bounds the time for a scribble. */
 const MAX_TREND_POINT_COUNT = 400;
 /** With the step, keeps waves over about 60 pt long in the trend and leaves those under 25 pt as tremor. */
-const SMOOTHING_PASS_COUNT = 4;
+const SMOOTHING_PASS_COUNT = 3;
 /** Fewer or sparser samples cannot show a tremor. */
 const MIN_SAMPLE_COUNT = 12;
 const MAX_SAMPLE_SPACING_PT = 16;
@@ -51,14 +51,17 @@ function measureTremor(
 ): (number | null)[] {
   const trend = buildTrend(line);
   const tangents = getTangents(trend);
-  const distances = points.map(({ x, y }, pointIndex) => {
-    const index = Math.round(line.fractions[pointIndex] * (trend.length - 1));
+  const { fractions } = line;
+  const lastIndex = trend.length - 1;
+  const distances = points.map((point, pointIndex) => {
+    const index = Math.round(fractions[pointIndex] * lastIndex);
+    const origin = trend[index];
+    const tangent = tangents[index];
     const offset =
-      (x - trend[index].x) * tangents[index].y -
-      (y - trend[index].y) * tangents[index].x;
+      (point.x - origin.x) * tangent.y - (point.y - origin.y) * tangent.x;
     return Math.min(Math.abs(offset), MAX_TREMOR_PT);
   });
-  return averageByFraction(distances, line.fractions, trend.length);
+  return averageByFraction(distances, fractions, trend.length);
 }
 
 /** Returns the mean of `tremors` in each of `count` equal sections. */
