@@ -23,7 +23,7 @@ const MAX_TAP_OFFSET_PT = 32;
 /** An attempt within this share of the tolerance is the stroke, even if a small guide makes its outline differ. */
 const CLOSE_TRACE_RATIO = 0.6;
 /** An attempt within this share of the guide's extent lies on the guide, and needs no test of its outline. */
-const MAX_OVERLAY_ERROR_RATIO = 0.05;
+const MAX_OVERLAY_ERROR_RATIO = 0.07;
 
 /** Position is scored separately. A slant makes all strokes more alike, so they are matched upright. */
 function isShapeMatch(

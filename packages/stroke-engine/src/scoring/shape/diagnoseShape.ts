@@ -27,7 +27,7 @@ export interface Diagnosis {
 }
 
 /** Enough to tell faults apart, and few enough to compare ten models quickly. */
-const MAX_POINT_COUNT = 24;
+const MAX_POINT_COUNT = 22;
 /** The right model needs little warping. */
 const MAX_DRIFT = 0.12;
 /** An earlier, simpler hypothesis wins when it achieves this share of the best one's gain. */
