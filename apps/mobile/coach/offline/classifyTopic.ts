@@ -18,12 +18,12 @@ const WEIGHTS: Evidence = {
   exclusive: 1,
   pair: 1.5,
   inquiry: -1,
-  coreOnly: 2.5,
+  coreOnly: 3.5,
   description: 1.5,
 };
 const FEATURES = Object.keys(WEIGHTS) as (keyof Evidence)[];
 /** A higher value starts to redirect short, basic questions about calligraphy. */
-const MIN_SCORE = 0.5;
+const MIN_SCORE = 1.5;
 
 function classifyStems(
   stems: string[],

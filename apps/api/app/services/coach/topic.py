@@ -19,11 +19,11 @@ WEIGHTS = Evidence(
     exclusive=1,
     pair=1.5,
     inquiry=-1,
-    core_only=2.5,
+    core_only=3.5,
     description=1.5,
 )
 # A higher value starts to redirect short, basic questions about calligraphy.
-MIN_SCORE = 0.5
+MIN_SCORE = 1.5
 
 
 def classify_stems(stems: list[str], knowledge: Knowledge) -> Topic:
