@@ -68,22 +68,27 @@ export function simulateTrace(
   } = writer;
   const random = createRandom(writer.seed ?? 0);
   const [waveX, waveY] = [createWave(random), createWave(random)];
+  const totalLength = getLength(points);
   const durationMs = Math.max(
-    (getLength(points) / speedPtPerS) * 1000,
+    (totalLength / speedPtPerS) * 1000,
     MIN_DURATION_MS,
   );
   const count = Math.round((durationMs * rateHz) / 1000) + 1;
   const pressures = resamplePressures(points, count);
-  const positions = displacePoints(resamplePoints(points, count), (length) => ({
-    x: waveX(length) * wanderPt * Math.SQRT1_2,
-    y: waveY(length) * wanderPt * Math.SQRT1_2,
-  }));
-  return positions.map(({ x, y }, index) => {
+  return resamplePoints(points, count).map(({ x, y }, index) => {
     const t = (durationMs * index) / (count - 1);
     const ramp = clamp(Math.min(t, durationMs - t) / RAMP_DURATION_MS, 0, 1);
+    // The true arc length, so that every rate samples the same path.
+    const length = (totalLength * index) / (count - 1);
     return {
-      x: x + drawGaussian(random) * jitterPt,
-      y: y + drawGaussian(random) * jitterPt,
+      x:
+        x +
+        waveX(length) * wanderPt * Math.SQRT1_2 +
+        drawGaussian(random) * jitterPt,
+      y:
+        y +
+        waveY(length) * wanderPt * Math.SQRT1_2 +
+        drawGaussian(random) * jitterPt,
       t,
       pressure: pressureRange
         ? ramp * interpolate(...pressureRange, pressures[index])
