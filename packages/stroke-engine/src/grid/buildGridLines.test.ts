@@ -1,18 +1,10 @@
 import { getBounds } from "../geometry/bounds";
 import type { Point } from "../geometry/point";
+import { POINTED_HAND } from "../scoring/testing/fixtures";
 import type { HandMetrics } from "../types";
 import { buildGridLines } from "./buildGridLines";
 
-const pointedHand: HandMetrics = {
-  tool: "pointedPen",
-  slantDeg: 55,
-  nibAngleDeg: null,
-  nibWidth: 0.1,
-  hasThinUpstrokes: true,
-  gridType: "ruled",
-  ascenderHeight: 1.5,
-  descenderDepth: 1,
-};
+const pointedHand: HandMetrics = { ...POINTED_HAND, descenderDepth: 1 };
 const edgedHand: HandMetrics = {
   ...pointedHand,
   tool: "broadEdge",

@@ -1,5 +1,5 @@
-import { POINTED_HAND } from "../ink/testing/inkFixtures";
 import { rasterizeInk } from "../ink/testing/rasterizeInk";
+import { POINTED_HAND } from "../scoring/testing/fixtures";
 import { buildExemplarPath } from "./buildExemplarPieces";
 import { fitGuides, getInkBounds } from "./fitGuides";
 import { sampleGuide, transformGuide } from "./sampleGuide";
@@ -60,7 +60,10 @@ test.each(["", "M0 0", "M0 0C1 1", "M0 0L1 1M2 2L3 3", "M0 0Q1 1 2 0"])(
 );
 
 test("a pointed-pen shade is cut square along the waistline", () => {
-  const guide = transformGuide(sampleGuide(SHADE, POINTED_HAND), TRANSFORM);
+  const guide = transformGuide(
+    sampleGuide(SHADE, { ...POINTED_HAND, nibWidth: 0.12 }),
+    TRANSFORM,
+  );
   const raster = rasterizeInk(buildExemplarPath(guide));
   const { x, y } = guide.points[0];
   expect(raster.measureWidth({ x, y: y - 0.5 })).toBe(0);

@@ -1,3 +1,4 @@
+import { isValidPoint } from "../geometry/isValidPoint";
 import { getDistance, type Point } from "../geometry/point";
 import type { PointerSample } from "../types";
 import type { Tip } from "./advanceTip";
@@ -27,8 +28,6 @@ const SEGMENTS_PER_CHUNK = 64;
 const MIN_KNOT_DISTANCE_PT = 1;
 /** The first direction sets the first width, so it must exceed touch-down jitter. */
 const MIN_FIRST_KNOT_DISTANCE_PT = 2.25;
-/** Coordinates beyond this are corrupt, and would print in exponent notation. */
-const MAX_COORDINATE_PT = 1e6;
 
 export function createInkState(nib: Nib): InkState {
   return {
@@ -99,14 +98,7 @@ export function appendInkSample(
   state: InkState,
   sample: PointerSample,
 ): InkState {
-  if (
-    !(
-      Math.abs(sample.x) < MAX_COORDINATE_PT &&
-      Math.abs(sample.y) < MAX_COORDINATE_PT
-    )
-  ) {
-    return state;
-  }
+  if (!isValidPoint(sample)) return state;
   const point = filterSample(state.latestPoint, sample);
   state.latestPoint = point;
   appendKnot(state, point);

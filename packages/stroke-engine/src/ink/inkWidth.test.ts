@@ -1,3 +1,4 @@
+import { POINTED_HAND } from "../scoring/testing/fixtures";
 import { createNib } from "./createNib";
 import { buildInkPath } from "./inkState";
 import { isPressureConstant } from "./isPressureConstant";
@@ -5,7 +6,6 @@ import {
   createCircleSamples,
   createLineSamples,
   NIBS,
-  POINTED_HAND,
 } from "./testing/inkFixtures";
 import { rasterizeInk } from "./testing/rasterizeInk";
 

@@ -1,3 +1,4 @@
+import { isValidPoint } from "../geometry/isValidPoint";
 import type { Point } from "../geometry/point";
 import { getShear } from "../guide/sampleGuide";
 import { type Comparison, compareAttempt } from "./compareAttempt";
@@ -6,12 +7,7 @@ import {
   MAX_DOT_EXTENT_PT,
   MAX_TAP_EXTENT_PT,
 } from "./match/isGuideMatch";
-import {
-  getCentroidOffset,
-  isValidPoint,
-  shearPoints,
-  shiftPoints,
-} from "./path/polyline";
+import { getCentroidOffset, shearPoints, shiftPoints } from "./path/polyline";
 import { isDotGuide, measureDotOffset, scoreDot } from "./scoreDot";
 import { scoreMatch } from "./scoreMatch";
 import { scoreMismatch, scoreReversed, scoreTap } from "./scoreMismatch";

@@ -3,19 +3,9 @@ import {
   interpolatePoint,
   type Point,
 } from "../../geometry/point";
-import type { HandMetrics, PointerSample } from "../../types";
+import { POINTED_HAND } from "../../scoring/testing/fixtures";
+import type { PointerSample } from "../../types";
 import { createNib } from "../createNib";
-
-export const POINTED_HAND: HandMetrics = {
-  tool: "pointedPen",
-  slantDeg: 55,
-  nibAngleDeg: null,
-  nibWidth: 0.12,
-  hasThinUpstrokes: true,
-  gridType: "ruled",
-  ascenderHeight: 1.5,
-  descenderDepth: 1.5,
-};
 
 const EDGED_HAND = { ...POINTED_HAND, nibWidth: 0.2, hasThinUpstrokes: false };
 

@@ -1,6 +1,6 @@
+import { isValidPoint } from "../../geometry/isValidPoint";
 import type { GuideGeometry } from "../../guide/types";
 import { compareAttempt } from "../compareAttempt";
-import { isValidPoint } from "../path/polyline";
 import { scoreAttempt, scoreComparison } from "../scoreAttempt";
 import { findMinimum } from "../statistics";
 import type { AttemptResult, LetterStrokeInput } from "../types";

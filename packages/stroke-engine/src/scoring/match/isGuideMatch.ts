@@ -1,10 +1,11 @@
+import { isValidPoint } from "../../geometry/isValidPoint";
 import {
   getDirection,
   getDistance,
   getDotProduct,
   type Point,
 } from "../../geometry/point";
-import { getCenter, getExtent, isValidPoint } from "../path/polyline";
+import { getCenter, getExtent } from "../path/polyline";
 import { measureShapeDistance } from "./measureShapeDistance";
 
 /** A smaller stroke has no outline that a finger can reproduce. */

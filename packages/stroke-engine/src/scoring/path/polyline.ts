@@ -7,13 +7,6 @@ import {
   type Point,
 } from "../../geometry/point";
 
-/** Coordinates beyond this are corrupt, and their squares could overflow. */
-const MAX_COORDINATE_PT = 1e6;
-
-export function isValidPoint({ x, y }: Point): boolean {
-  return Math.abs(x) < MAX_COORDINATE_PT && Math.abs(y) < MAX_COORDINATE_PT;
-}
-
 export function getLength(points: readonly Point[]): number {
   let length = 0;
   for (let index = 1; index < points.length; index++) {

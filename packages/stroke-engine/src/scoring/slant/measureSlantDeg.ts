@@ -1,6 +1,7 @@
+import { isValidPoint } from "../../geometry/isValidPoint";
 import type { Point } from "../../geometry/point";
 import { buildCenterline } from "../path/buildCenterline";
-import { getCentroid, getExtent, isValidPoint } from "../path/polyline";
+import { getCentroid, getExtent } from "../path/polyline";
 import { fitStraightSlant, isFlat } from "./fitSlant";
 
 /** A stroke is one line when its root mean square distance from it is within this share of its extent. */
