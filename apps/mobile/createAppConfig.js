@@ -1,4 +1,8 @@
-const { withGradleProperties } = require("expo/config-plugins");
+const {
+  AndroidConfig,
+  withAndroidManifest,
+  withGradleProperties,
+} = require("expo/config-plugins");
 const { version } = require("./package.json");
 
 /** Android's default of 6 MB holds about 1,500 full-length notes: each fills a 4 KB SQLite page. */
@@ -12,6 +16,17 @@ function withAsyncStorageSize(config) {
       { type: "property", key, value: String(ASYNC_STORAGE_SIZE_MB) },
     ];
     return gradleConfig;
+  });
+}
+
+/** The app is in English. A right-to-left system language would swap its handedness and the Arabic alphabet's order. */
+function withLeftToRightLayout(config) {
+  return withAndroidManifest(config, (manifestConfig) => {
+    const application = AndroidConfig.Manifest.getMainApplicationOrThrow(
+      manifestConfig.modResults,
+    );
+    application.$["android:supportsRtl"] = "false";
+    return manifestConfig;
   });
 }
 
@@ -60,6 +75,7 @@ function createAppConfig(assetDirectory) {
         },
       ],
       withAsyncStorageSize,
+      withLeftToRightLayout,
     ],
   };
 }

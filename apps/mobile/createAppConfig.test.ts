@@ -78,3 +78,7 @@ test("Android's storage limit is raised to 200 MB", () => {
     value: "200",
   });
 });
+
+test("a right-to-left system language does not mirror the Android layout", () => {
+  expect(manifest.application[0].$["android:supportsRtl"]).toBe("false");
+});

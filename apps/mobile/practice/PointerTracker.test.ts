@@ -141,3 +141,20 @@ test("a new touch does not inherit the last stylus reading", () => {
     expect.objectContaining({ pressure: null }),
   );
 });
+
+test("a cancelled stroke ends as interrupted", () => {
+  const { tracker, down, move, listener } = createTracker();
+  const onStrokeEnd = jest.spyOn(listener, "onStrokeEnd");
+  down(PEN, 0, 0);
+  move(PEN, 20, 0);
+  tracker.interruptStroke();
+  expect(onStrokeEnd.mock.calls).toEqual([[expect.any(Array), true]]);
+});
+
+test("a cancelled palm leaves no dot", () => {
+  const { tracker, down, move, strokes } = createTracker();
+  down(PALM, 0, 0);
+  move(PALM, 2, 0);
+  tracker.interruptStroke();
+  expect(strokes).toEqual([]);
+});

@@ -16,7 +16,7 @@ export interface StrokeListener {
   onSample(sample: PointerSample): void;
   /** The samples so far came from a resting palm. */
   onStrokeDiscarded(): void;
-  onStrokeEnd(samples: PointerSample[]): void;
+  onStrokeEnd(samples: PointerSample[], isInterrupted: boolean): void;
 }
 
 /** A resting palm wanders less than this; a pointer that moves further is writing. */
@@ -50,10 +50,7 @@ export class PointerTracker {
     if (this.candidates.has(id)) this.removeAllPointers();
     this.pointerCount++;
     if (this.isWriterCertain) return;
-    if (this.writerId !== null) {
-      this.writerId = null;
-      this.listener.onStrokeDiscarded();
-    }
+    this.discardStroke();
     this.candidates.set(id, [{ x, y, t, pressure: this.pressure }]);
   }
 
@@ -111,17 +108,30 @@ export class PointerTracker {
     this.pressure = null;
   }
 
+  /** As `removeAllPointers`, when the learner did not lift. A stroke that had barely begun is discarded. */
+  interruptStroke(): void {
+    if (!this.isWriterCertain) this.discardStroke();
+    this.endStroke(true);
+    this.removeAllPointers();
+  }
+
+  private discardStroke(): void {
+    if (this.writerId === null) return;
+    this.writerId = null;
+    this.listener.onStrokeDiscarded();
+  }
+
   private startStroke(id: number, samples: readonly PointerSample[]): void {
     this.writerId = id;
     for (const sample of samples) this.listener.onSample(sample);
   }
 
-  private endStroke(): void {
+  private endStroke(isInterrupted = false): void {
     const samples =
       this.writerId === null ? undefined : this.candidates.get(this.writerId);
     this.candidates.clear();
     this.writerId = null;
     this.isWriterCertain = false;
-    if (samples) this.listener.onStrokeEnd(samples);
+    if (samples) this.listener.onStrokeEnd(samples, isInterrupted);
   }
 }

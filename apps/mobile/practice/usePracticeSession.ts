@@ -22,7 +22,7 @@ import { type Feedback, getFeedback } from "./getFeedback";
 export interface FinishedStroke {
   path: string;
   samples: PointerSample[];
-  /** True when a rotation, navigation or backgrounding ended it. It is then not scored. */
+  /** True when a rotation, navigation, backgrounding or a system gesture ended it. It is then not scored. */
   isInterrupted: boolean;
 }
 

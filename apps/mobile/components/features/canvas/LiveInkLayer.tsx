@@ -25,7 +25,11 @@ export function LiveInkLayer({
         ))}
       </SvgLayer>
       <SvgLayer size={size} testID="live-ink">
-        <AnimatedPath animatedProps={tailProps} fill={colors.ink} />
+        {/* Reanimated can restore a stale path after backgrounding, so an idle tail has no fill. */}
+        <AnimatedPath
+          animatedProps={tailProps}
+          fill={chunks === null ? "none" : colors.ink}
+        />
       </SvgLayer>
     </>
   );

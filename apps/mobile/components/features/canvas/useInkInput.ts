@@ -40,7 +40,6 @@ export function useInkInput(options: InkInputOptions): InkInput {
     ink: null as InkState | null,
     renderedChunkCount: 0,
     isSensorConstant: false,
-    isInterrupting: false,
   }).current;
 
   const [tracker] = useState(() => {
@@ -66,14 +65,14 @@ export function useInkInput(options: InkInputOptions): InkInput {
         tailPath.value =
           ink.chunks.slice(live.renderedChunkCount).join("") + ink.tailPath;
       },
-      onStrokeEnd: (samples) => {
+      onStrokeEnd: (samples, isInterrupted) => {
         const path = live.ink ? getInkPath(live.ink) : "";
         live.isSensorConstant = isPressureConstant(samples);
         resetInk();
         live.options.onStrokeEnd({
           path,
           samples,
-          isInterrupted: live.isInterrupting,
+          isInterrupted,
         });
       },
     });
@@ -81,9 +80,7 @@ export function useInkInput(options: InkInputOptions): InkInput {
 
   useLayoutEffect(() => {
     if (options.interruptionKey !== live.options.interruptionKey) {
-      live.isInterrupting = true;
-      tracker.removeAllPointers();
-      live.isInterrupting = false;
+      tracker.interruptStroke();
     }
     live.options = options;
     // The tail keeps each piece until React has drawn it, so that the ink never blinks.

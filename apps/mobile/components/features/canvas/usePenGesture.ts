@@ -23,6 +23,7 @@ export function usePenGesture(tracker: PointerTracker): PanGesture {
     const setTool = (isStylus: boolean, pressure: number | null): void =>
       tracker.setTool(isStylus, pressure);
     const removeAllPointers = (): void => tracker.removeAllPointers();
+    const interruptStroke = (): void => tracker.interruptStroke();
     const addPointers: TouchHandler = (touches, t) => {
       for (const touch of touches) tracker.addPointer(touch, t);
     };
@@ -37,13 +38,11 @@ export function usePenGesture(tracker: PointerTracker): PanGesture {
       event: PanGestureHandlerEventPayload & { pointerType: PointerType },
     ): void => {
       "worklet";
-      // `stylusData` is undefined for a finger, whatever its type says.
-      const isStylus = event.pointerType === PointerType.STYLUS;
-      scheduleOnRN(
-        setTool,
-        isStylus,
-        isStylus ? (event.stylusData?.pressure ?? null) : null,
-      );
+      // `stylusData` is undefined for a finger, whatever its type says. On Android,
+      // `pointerType` is stale for a pen that lands after a hand.
+      const isStylus =
+        event.pointerType === PointerType.STYLUS || Boolean(event.stylusData);
+      scheduleOnRN(setTool, isStylus, event.stylusData?.pressure ?? null);
     };
     // Events have no timestamp, so the UI thread adds one before any queueing delay.
     const createForwarder =
@@ -61,7 +60,7 @@ export function usePenGesture(tracker: PointerTracker): PanGesture {
       .onTouchesDown(createForwarder(addPointers))
       .onTouchesMove(createForwarder(movePointers))
       .onTouchesUp(createForwarder(removePointers))
-      .onTouchesCancelled(createForwarder(removePointers))
+      .onTouchesCancelled(createForwarder(interruptStroke))
       .onFinalize(() => {
         "worklet";
         scheduleOnRN(removeAllPointers);
