@@ -1,6 +1,11 @@
-import { type GuideGeometry, scoreAttempt } from "@ductus/stroke-engine";
+import {
+  type Fault,
+  type GuideGeometry,
+  scoreAttempt,
+} from "@ductus/stroke-engine";
 import {
   CAREFUL_FINGER,
+  getLength,
   LIGHT_STYLUS,
   placeGuides,
   runInjections,
@@ -70,6 +75,77 @@ describe("scoring every stroke", () => {
     expect(findStrokeIds(hasRateGap)).toEqual([]);
   });
 });
+
+/** Returns `fault.amount` as a multiple of the smallest visible one, or null for a fault with no minimum. */
+function measureVisibility(
+  { code, amount }: Fault,
+  { points, transform }: GuideGeometry,
+): number | null {
+  const magnitude = Math.abs(amount);
+  const heights = points.map(({ y }) => y);
+  switch (code) {
+    case "widthDeviation":
+      return magnitude / 0.06;
+    case "heightDeviation":
+      return Math.min(
+        magnitude / 0.06,
+        (magnitude * (Math.max(...heights) - Math.min(...heights))) / 4,
+      );
+    case "slantDeviation":
+      return magnitude / 3;
+    case "startOffset":
+      return (magnitude * transform.unitSize) / 13;
+    case "incompletePath":
+      return (magnitude * getLength(points)) / 4;
+    case "baselineOffset":
+    case "endOvershoot":
+    case "unclosedPath":
+      return (magnitude * transform.unitSize) / 4;
+    default:
+      return null;
+  }
+}
+
+describe.each([
+  [3, 2, 3],
+  [5, 0, 0],
+  [0, -3, 1],
+  [-8, 5, 7],
+])(
+  "tracing every stroke %i pt right and %i pt low, with %i pt of wander",
+  (offsetX, offsetY, wanderPt) => {
+    const trials = strokeGuides.flatMap(({ id, guide }, seed) => {
+      const samples = simulateTrace(guide.points, { wanderPt, seed }).map(
+        (sample) => ({
+          ...sample,
+          x: sample.x + offsetX,
+          y: sample.y + offsetY,
+        }),
+      );
+      const fault = scoreAttempt({ guide, samples })?.fault;
+      return fault ? [{ id, guide, samples, fault }] : [];
+    });
+
+    it("names no amount below its visible size", () => {
+      const failures = trials.filter(
+        ({ fault, guide }) => (measureVisibility(fault, guide) ?? 1) < 1,
+      );
+      expect(trials).not.toHaveLength(0);
+      expect(
+        failures.map(({ id, fault }) => `${id}: ${fault.code} ${fault.amount}`),
+      ).toEqual([]);
+    });
+
+    it("names no start offset for ink that starts within 13 pt of the start dot", () => {
+      const failures = trials.filter(
+        ({ fault, guide, samples }) =>
+          fault.code === "startOffset" &&
+          getLength([guide.points[0], samples[0]]) < 13,
+      );
+      expect(failures.map(({ id }) => id)).toEqual([]);
+    });
+  },
+);
 
 // The scoring evaluation covers every stroke, at more severities.
 describe("injecting one fault into every fifth stroke", () => {

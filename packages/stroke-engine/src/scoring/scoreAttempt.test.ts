@@ -140,11 +140,12 @@ describe("scoreAttempt with taps", () => {
     ).toBeGreaterThanOrEqual(80);
   });
 
-  it("reports a tap beside a dot as an offset", () => {
-    const samples = movePoints(createTap(dot.points[0]), 12, 0);
-    expect(scoreAttempt({ guide: dot, samples })?.fault?.code).toBe(
-      "startOffset",
-    );
+  it.each([
+    [8, "shapeDeviation"],
+    [16, "startOffset"],
+  ])("reports a tap %i pt beside a dot as %s", (offsetPt, code) => {
+    const samples = movePoints(createTap(dot.points[0]), offsetPt, 0);
+    expect(scoreAttempt({ guide: dot, samples })?.fault?.code).toBe(code);
   });
 
   it("ignores a tap far from a dot", () => {

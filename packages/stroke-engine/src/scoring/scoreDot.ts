@@ -5,6 +5,9 @@ import { markFault } from "./markFault";
 import { MAX_DOT_EXTENT_PT } from "./match/isGuideMatch";
 import { getCentroid, getExtent } from "./path/polyline";
 import { MIN_FAULTLESS_SCORE } from "./scoreMatch";
+import { findPeakDeviation } from "./shape/findPeakDeviation";
+import { isFaultVisible } from "./shape/isFaultVisible";
+import { measureStartOffset } from "./shape/measureStartOffset";
 import { scoreError } from "./statistics";
 import type { AttemptResult } from "./types";
 
@@ -38,14 +41,14 @@ export function scoreDot(
 ): AttemptResult {
   const offset = measureDotOffset(comparison);
   const score = Math.round(scoreError(offset, tolerance));
-  const amount = offset / comparison.guide.transform.unitSize;
+  const startOffset = measureStartOffset(comparison);
+  const finding = isFaultVisible(startOffset)
+    ? startOffset.finding
+    : findPeakDeviation(comparison);
   return {
     score,
     shapeScore: score,
-    fault:
-      score < MIN_FAULTLESS_SCORE
-        ? markFault(comparison, { code: "startOffset", amount, fraction: 0 })
-        : null,
+    fault: score < MIN_FAULTLESS_SCORE ? markFault(comparison, finding) : null,
     guideOffsetX: comparison.guideOffsetX,
   };
 }

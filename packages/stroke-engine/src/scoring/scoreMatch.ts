@@ -2,9 +2,11 @@ import type { Comparison } from "./compareAttempt";
 import { markFault } from "./markFault";
 import { scorePressure } from "./pressure/scorePressure";
 import { diagnoseShape } from "./shape/diagnoseShape";
+import { findPeakDeviation } from "./shape/findPeakDeviation";
+import { isFaultVisible } from "./shape/isFaultVisible";
 import { type SlantMetric, scoreSlant } from "./slant/scoreSlant";
 import { scoreSmoothness } from "./smoothness/scoreSmoothness";
-import { findMinimum, findPeakIndex, getMean, scoreError } from "./statistics";
+import { findMinimum, getMean, scoreError } from "./statistics";
 import type { AttemptInput, AttemptResult, Finding, Metric } from "./types";
 
 /** An attempt that scores less is given a fault. */
@@ -22,18 +24,14 @@ function findShapeFault(
   slant: SlantMetric | null,
 ): Finding {
   const { finding, explainedShare } = diagnoseShape(comparison, slant);
-  if (explainedShare >= MIN_EXPLAINED_SHARE) return finding;
-  const { gaps, guide } = comparison;
-  const peakIndex = findPeakIndex(gaps);
-  const fraction = peakIndex / (gaps.length - 1);
-  if (shapeScore < MIN_RECOGNIZED_SHAPE_SCORE)
-    return { code: "shapeMismatch", amount: 0, fraction };
-  if (slant && slant.score < shapeScore) return slant.finding;
-  return {
-    code: "shapeDeviation",
-    amount: gaps[peakIndex] / guide.transform.unitSize,
-    fraction,
-  };
+  const isExplained = explainedShare >= MIN_EXPLAINED_SHARE;
+  if (isExplained && finding) return finding;
+  const deviation = findPeakDeviation(comparison);
+  if (!isExplained && shapeScore < MIN_RECOGNIZED_SHAPE_SCORE)
+    return { ...deviation, code: "shapeMismatch", amount: 0 };
+  return slant && slant.score < shapeScore && isFaultVisible(slant)
+    ? slant.finding
+    : deviation;
 }
 
 /** Shape counts as much as the other metrics together, and the weakest as much as the average. */

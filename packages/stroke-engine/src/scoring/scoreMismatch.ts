@@ -2,8 +2,9 @@ import type { Comparison } from "./compareAttempt";
 import { markFault } from "./markFault";
 import { comparePaths } from "./path/comparePaths";
 import { diagnoseShape } from "./shape/diagnoseShape";
+import { findPeakDeviation } from "./shape/findPeakDeviation";
 import { scoreSlant } from "./slant/scoreSlant";
-import { findPeakIndex, scoreError } from "./statistics";
+import { scoreError } from "./statistics";
 import type { AttemptResult, Finding } from "./types";
 
 /** The share of its shape score that a wrong or reversed stroke keeps. */
@@ -59,22 +60,19 @@ export function scoreMismatch(
   comparison: Comparison,
   tolerance: number,
 ): AttemptResult {
-  const { error, gaps } = comparison;
+  const { error } = comparison;
   const { finding, explainedShare, residual } = diagnoseShape(
     comparison,
     scoreSlant(comparison),
   );
   const isExplained =
     explainedShare >= MIN_EXPLAINED_SHARE && residual <= tolerance;
+  const deviation = findPeakDeviation(comparison);
   return buildResult(
     comparison,
     scoreError(error, tolerance),
     isExplained
-      ? finding
-      : {
-          code: "shapeMismatch",
-          amount: 0,
-          fraction: findPeakIndex(gaps) / (gaps.length - 1),
-        },
+      ? (finding ?? deviation)
+      : { ...deviation, code: "shapeMismatch", amount: 0 },
   );
 }

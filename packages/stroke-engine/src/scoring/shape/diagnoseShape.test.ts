@@ -67,6 +67,24 @@ describe("shape faults", () => {
     },
   );
 
+  it.each([
+    [5, "shapeDeviation"],
+    [12, "shapeDeviation"],
+    [14, "startOffset"],
+  ])("reports a sideways shift of %i pt as %s", (offsetPt, code) => {
+    const points = movePoints(underturn.points, offsetPt, 0);
+    expect(findFault(underturn, points)?.code).toBe(code);
+  });
+
+  it("reports the offset of a low stroke that is also 3% narrow", () => {
+    const { points } = createGuide(
+      "M0 1L0 0.3C0 0.1 0.097 0 0.194 0C0.437 0 0.582 0.4 0.582 1",
+    );
+    expect(findFault(underturn, movePoints(points, 0, 6))?.code).toBe(
+      "baselineOffset",
+    );
+  });
+
   it("reports a stroke that stops halfway as incomplete", () => {
     const points = underturn.points.slice(0, underturn.points.length / 2);
     expect(findFault(underturn, points)).toMatchObject({

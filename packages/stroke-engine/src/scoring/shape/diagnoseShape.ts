@@ -12,6 +12,8 @@ import type { SlantMetric } from "../slant/scoreSlant";
 import { getRootMeanSquare } from "../statistics";
 import type { Finding } from "../types";
 import type { Hypothesis, PathPair } from "./hypothesis";
+import { isFaultVisible } from "./isFaultVisible";
+import { measureStartOffset } from "./measureStartOffset";
 import { proposeEndFaults } from "./proposeEndFaults";
 import {
   proposeOffsetFault,
@@ -19,7 +21,8 @@ import {
 } from "./proposeProportionFaults";
 
 export interface Diagnosis {
-  finding: Finding;
+  /** Null when the best model's fault is too small to see. */
+  finding: Finding | null;
   /** The share of the distance from the guide that the fault accounts for. */
   explainedShare: number;
   /** The distance that remains, in points. */
@@ -36,6 +39,8 @@ const MIN_RELATIVE_GAIN = 0.9;
 const FINALIST_COUNT = 3;
 /** A model this near the best is a finalist too, so that a tie goes to the simpler one. */
 const TIE_MARGIN_PT = 0.5;
+/** A scaled or sheared model is also moved, so it may keep at most this share of the error that moving alone leaves. */
+const MAX_PROPORTION_ERROR_RATIO = 0.9;
 
 /** Returns the root mean square distance between points of equal index. */
 function measureUnwarpedError({ guide, attempt }: Hypothesis): number {
@@ -79,11 +84,24 @@ export function diagnoseShape(
     const { x } = getCentroidOffset(hypothesis.guide, hypothesis.attempt);
     return { ...hypothesis, guide: shiftPoints(hypothesis.guide, { x, y: 0 }) };
   };
+  const startOffset = measureStartOffset(comparison);
+  const offsetModel = proposeOffsetFault(paths, startOffset);
+  const maxProportionError =
+    measureUnwarpedError(offsetModel) * MAX_PROPORTION_ERROR_RATIO;
+  const proportionModels = proposeProportionFaults(
+    paths,
+    getShear(guide.hand.slantDeg),
+    slant,
+  ).filter(
+    (model) =>
+      isFaultVisible(model) &&
+      measureUnwarpedError(model) <= maxProportionError,
+  );
   const finalists = selectFinalists(
     [
-      proposeOffsetFault(paths),
-      ...proposeEndFaults(paths),
-      ...proposeProportionFaults(paths, getShear(guide.hand.slantDeg), slant),
+      offsetModel,
+      ...proposeEndFaults(paths, startOffset),
+      ...proportionModels,
     ].map(placeModel),
   );
 
@@ -100,7 +118,7 @@ export function diagnoseShape(
   const minGain = Math.max(...gains) * MIN_RELATIVE_GAIN;
   const index = gains.findIndex((gain) => gain >= minGain);
   return {
-    finding: finalists[index].finding,
+    finding: isFaultVisible(finalists[index]) ? finalists[index].finding : null,
     explainedShare: gains[index] / (error || 1),
     residual: error - gains[index],
   };

@@ -1,5 +1,5 @@
 import type { Point } from "../../geometry/point";
-import type { Finding } from "../types";
+import type { SizedFinding } from "./isFaultVisible";
 
 /** Evenly spaced paths of equal count, with their lengths in points. */
 export interface PathPair {
@@ -14,8 +14,7 @@ export interface PathPair {
 }
 
 /** A possible fault, with the two paths as they would compare if it were allowed for. */
-export interface Hypothesis {
-  finding: Finding;
+export interface Hypothesis extends SizedFinding {
   guide: Point[];
   attempt: Point[];
 }

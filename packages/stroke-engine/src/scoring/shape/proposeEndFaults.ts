@@ -7,8 +7,8 @@ import {
 } from "../../geometry/point";
 import { smoothstep } from "../../geometry/scalar";
 import { resamplePoints } from "../path/polyline";
-import type { Finding } from "../types";
 import type { Hypothesis, PathPair } from "./hypothesis";
+import type { SizedFinding } from "./isFaultVisible";
 
 /** A writer who lands off the guide, or leaves it, does so within this share of the stroke. */
 const END_REGION = 0.3;
@@ -55,33 +55,28 @@ function describeLengthFault({
   guideLength,
   attemptLength,
   unitSize,
-}: PathPair): Finding {
-  return attemptLength < guideLength
-    ? {
-        code: "incompletePath",
-        amount: 1 - attemptLength / guideLength,
-        fraction: 1,
-      }
-    : {
-        code: "endOvershoot",
-        amount: (attemptLength - guideLength) / unitSize,
-        fraction: 1,
-      };
+}: PathPair): SizedFinding {
+  const sizePt = Math.abs(attemptLength - guideLength);
+  return {
+    finding:
+      attemptLength < guideLength
+        ? { code: "incompletePath", amount: sizePt / guideLength, fraction: 1 }
+        : { code: "endOvershoot", amount: sizePt / unitSize, fraction: 1 },
+    sizePt,
+  };
 }
 
 /** Proposes that the attempt is right except where it stops or starts. */
-export function proposeEndFaults(paths: PathPair): Hypothesis[] {
+export function proposeEndFaults(
+  paths: PathPair,
+  startOffset: SizedFinding,
+): Hypothesis[] {
   const { guide, attempt, guideLength, attemptLength, unitSize } = paths;
   const lastIndex = guide.length - 1;
-  const startOffset: Finding = {
-    code: "startOffset",
-    amount: getDistance(guide[0], attempt[0]) / unitSize,
-    fraction: 0,
-  };
-  const unclosedPath: Finding = {
-    code: "unclosedPath",
-    amount: getDistance(attempt[0], attempt[lastIndex]) / unitSize,
-    fraction: 1,
+  const endGapPt = getDistance(attempt[0], attempt[lastIndex]);
+  const unclosedPath: SizedFinding = {
+    finding: { code: "unclosedPath", amount: endGapPt / unitSize, fraction: 1 },
+    sizePt: endGapPt,
   };
   const isClosed =
     getDistance(guide[0], guide[lastIndex]) <=
@@ -93,10 +88,10 @@ export function proposeEndFaults(paths: PathPair): Hypothesis[] {
   const hypotheses: Hypothesis[] = [
     {
       ...trimLongerPath(paths, "start"),
-      finding: stopsShortOfClosing ? unclosedPath : describeLengthFault(paths),
+      ...(stopsShortOfClosing ? unclosedPath : describeLengthFault(paths)),
     },
-    { ...trimLongerPath(paths, "end"), finding: startOffset },
-    { guide: bendStart(guide, attempt[0]), attempt, finding: startOffset },
+    { ...trimLongerPath(paths, "end"), ...startOffset },
+    { guide: bendStart(guide, attempt[0]), attempt, ...startOffset },
   ];
   const isPastEnd =
     getDotProduct(
@@ -107,7 +102,7 @@ export function proposeEndFaults(paths: PathPair): Hypothesis[] {
     hypotheses.push({
       guide: bendStart([...guide].reverse(), attempt[lastIndex]).reverse(),
       attempt,
-      finding: unclosedPath,
+      ...unclosedPath,
     });
   }
   return hypotheses;

@@ -10,6 +10,7 @@ import type { SlantMetric } from "../slant/scoreSlant";
 import { findPeakIndex } from "../statistics";
 import type { Finding } from "../types";
 import type { Hypothesis, PathPair } from "./hypothesis";
+import type { SizedFinding } from "./isFaultVisible";
 
 /** A guide under this many units wide or tall is a line in that dimension. */
 const MIN_DIMENSION_UNITS = 0.15;
@@ -24,6 +25,7 @@ function fitModel(
   { guide, attempt }: PathPair,
   model: readonly Point[],
   fault: Omit<Finding, "fraction">,
+  sizePt: number,
 ): Hypothesis {
   const path = resamplePoints(model, guide.length);
   const placed = shiftPoints(path, getCentroidOffset(path, attempt));
@@ -31,33 +33,34 @@ function fitModel(
     Math.hypot(x - guide[index].x, y - guide[index].y),
   );
   const fraction = findPeakIndex(departures) / (guide.length - 1);
-  return { guide: placed, attempt, finding: { fraction, ...fault } };
+  return { guide: placed, attempt, finding: { fraction, ...fault }, sizePt };
 }
 
 /** Proposes that the attempt is the guide moved. */
-export function proposeOffsetFault({
-  guide,
-  attempt,
-  unitSize,
-}: PathPair): Hypothesis {
+export function proposeOffsetFault(
+  { guide, attempt, unitSize }: PathPair,
+  startOffset: SizedFinding,
+): Hypothesis {
   const offset = getCentroidOffset(guide, attempt);
   const lowestIndex = attempt.reduce(
     (lowest, point, index) => (point.y > attempt[lowest].y ? index : lowest),
     0,
   );
-  const finding: Finding =
-    Math.abs(offset.y) >= Math.abs(offset.x)
-      ? {
-          code: "baselineOffset",
-          amount: -offset.y / unitSize,
-          fraction: lowestIndex / (attempt.length - 1),
-        }
-      : {
-          code: "startOffset",
-          amount: Math.hypot(offset.x, offset.y) / unitSize,
-          fraction: 0,
-        };
-  return { guide: shiftPoints(guide, offset), attempt, finding };
+  const baselineOffset: SizedFinding = {
+    finding: {
+      code: "baselineOffset",
+      amount: -offset.y / unitSize,
+      fraction: lowestIndex / (attempt.length - 1),
+    },
+    sizePt: Math.abs(offset.y),
+  };
+  return {
+    guide: shiftPoints(guide, offset),
+    attempt,
+    ...(Math.abs(offset.y) >= Math.abs(offset.x)
+      ? baselineOffset
+      : startOffset),
+  };
 }
 
 /** Proposes that the attempt is the guide sheared or scaled. Sizes are measured upright, without `handShear`. */
@@ -85,25 +88,36 @@ export function proposeProportionFaults(
         paths,
         shearPoints(paths.guide, slant.shearError),
         slant.finding,
+        slant.sizePt,
       ),
     );
   }
   if (expected.width >= minDimension) {
     hypotheses.push(
-      fitModel(paths, scaleGuide(widthRatio, 1), {
-        code: "widthDeviation",
-        amount: widthRatio - 1,
-      }),
+      fitModel(
+        paths,
+        scaleGuide(widthRatio, 1),
+        {
+          code: "widthDeviation",
+          amount: widthRatio - 1,
+        },
+        Math.abs(actual.width - expected.width),
+      ),
     );
   }
   if (expected.height >= minDimension) {
     // The second model is a stroke of the wrong size but the right proportions.
     for (const scaleX of [1, heightRatio]) {
       hypotheses.push(
-        fitModel(paths, scaleGuide(scaleX, heightRatio), {
-          code: "heightDeviation",
-          amount: heightRatio - 1,
-        }),
+        fitModel(
+          paths,
+          scaleGuide(scaleX, heightRatio),
+          {
+            code: "heightDeviation",
+            amount: heightRatio - 1,
+          },
+          Math.abs(actual.height - expected.height),
+        ),
       );
     }
   }

@@ -1,10 +1,11 @@
 import { getArcLengths } from "../../geometry/point";
 import type { Comparison } from "../compareAttempt";
+import type { SizedFinding } from "../shape/isFaultVisible";
 import { scoreError } from "../statistics";
 import type { Metric } from "../types";
 import { fitSlant, fitStraightSlant, isFlat, type SlantFit } from "./fitSlant";
 
-export interface SlantMetric extends Metric {
+export interface SlantMetric extends Metric, SizedFinding {
   /** The shear that takes the guide's slant to the attempt's. */
   shearError: number;
 }
@@ -66,6 +67,8 @@ export function scoreSlant(comparison: Comparison): SlantMetric | null {
   const arcLengths = getArcLengths(attemptLine.points);
   return {
     score: scoreError(errorDeg, toleranceDeg),
+    sizePt:
+      getLimbLength(expected) * Math.sin((Math.abs(errorDeg) * Math.PI) / 180),
     shearError: actual.shear - expected.shear,
     finding: {
       code: "slantDeviation",
