@@ -4,6 +4,8 @@ import { router } from "expo-router";
 export function openCoach(params: {
   strokeId?: string;
   question?: string;
+  /** The canvas that the coach offers a way back to. */
+  exerciseId?: string;
 }): void {
   router.dismissTo({ pathname: "/coach", params });
 }

@@ -9,6 +9,8 @@ export interface InkStroke {
   transform: SheetTransform;
   /** One result for each part that it covers; none for a stray tap or an interrupted stroke. */
   results: AttemptResult[];
+  /** True for a failed stroke of a letter. It covers no part, and the next stroke replaces it. */
+  isRejected: boolean;
 }
 
 /** The ink strokes drawn against one showing of the guide. */
@@ -18,25 +20,39 @@ export interface Attempt {
   inkStrokes: InkStroke[];
 }
 
-export function getPartResults(attempt: Attempt | undefined): AttemptResult[] {
-  return attempt?.inkStrokes.flatMap((inkStroke) => inkStroke.results) ?? [];
-}
+/** The most that a wrong, reversed or barely begun stroke scores. */
+const MAX_FAILED_SCORE = 30;
 
-function isAttemptComplete(
-  attempt: Attempt | undefined,
+/** Returns true when a stroke of a letter must be written again before the next one. */
+export function isRejectedStroke(
+  results: readonly AttemptResult[],
   partCount: number,
 ): boolean {
-  return getPartResults(attempt).length >= partCount;
+  return (
+    partCount > 1 &&
+    results.length === 1 &&
+    results[0].score <= MAX_FAILED_SCORE
+  );
 }
 
-/** Returns the attempt that the next stroke continues, if it has parts left to write. */
+export function getAcceptedStrokes(attempt: Attempt | undefined): InkStroke[] {
+  return attempt?.inkStrokes.filter((inkStroke) => !inkStroke.isRejected) ?? [];
+}
+
+export function getPartResults(attempt: Attempt | undefined): AttemptResult[] {
+  return getAcceptedStrokes(attempt).flatMap((inkStroke) => inkStroke.results);
+}
+
+/** Returns the attempt that the next stroke continues, if it has begun and has parts left to write. */
 export function getOpenAttempt(
   attempts: readonly Attempt[],
   partCount: number,
 ): Attempt | undefined {
   const latest = attempts.at(-1);
-  return getPartResults(latest).length > 0 &&
-    !isAttemptComplete(latest, partCount)
+  const hasBegun = latest?.inkStrokes.some(
+    (inkStroke) => inkStroke.results.length > 0,
+  );
+  return hasBegun && getPartResults(latest).length < partCount
     ? latest
     : undefined;
 }
@@ -63,8 +79,8 @@ export function appendInkStroke(
     id: latest.id,
     isFromMemory: latest.isFromMemory && (isFromMemory || isUnscored),
     inkStrokes: [
-      ...latest.inkStrokes,
-      { ...inkStroke, id: latest.inkStrokes.length },
+      ...(isUnscored ? latest.inkStrokes : getAcceptedStrokes(latest)),
+      { ...inkStroke, id: (latest.inkStrokes.at(-1)?.id ?? 0) + 1 },
     ],
   };
   return [...attempts.slice(0, -1), continued];

@@ -6,7 +6,10 @@ const getMessages = (handId) =>
   faultCodes
     .map(
       (code) =>
-        describeFault({ code, amount: 0.2 }, getHandOf({ handId })).message,
+        describeFault(
+          { code, amount: 0.2, expectedSlantDeg: 60 },
+          getHandOf({ handId }),
+        ).message,
     )
     .join(" ");
 
@@ -31,6 +34,6 @@ test("a brush hand is never told about a nib or a shade", () => {
   expect(getMessages("modern-brush")).not.toMatch(/nib|shade/);
 });
 
-test("a hand written in a square is never told about a baseline", () => {
-  expect(getMessages("east-asian")).not.toMatch(/baseline/);
+test("a hand written in a square is never told about a baseline or slant lines", () => {
+  expect(getMessages("east-asian")).not.toMatch(/baseline|slant lines/);
 });

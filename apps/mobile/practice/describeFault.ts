@@ -8,10 +8,18 @@ export interface Correction {
   message: string;
 }
 
-function describeSlant({
-  amount,
-  expectedSlantDeg = 90,
-}: FaultValues): Correction {
+const MOSTLY_MISSING_SHARE = 0.75;
+
+function describeSlant(
+  { amount, expectedSlantDeg = 90 }: FaultValues,
+  hand: HandMetrics,
+): Correction {
+  const hasSlantLines =
+    hand.gridType !== "square" &&
+    Math.round(expectedSlantDeg) === hand.slantDeg;
+  const cure = hasSlantLines
+    ? "Pull along the slant lines."
+    : "Match the angle of the model.";
   const degrees = `${Math.max(Math.round(Math.abs(amount)), 1)}°`;
   if (Math.round(expectedSlantDeg) === 90) {
     const side = amount > 0 ? "left" : "right";
@@ -24,11 +32,11 @@ function describeSlant({
   return isTooUpright
     ? {
         label: "Lean it more",
-        message: `It stands ${degrees} too upright. Pull along the slant lines.`,
+        message: `It stands ${degrees} too upright. ${cure}`,
       }
     : {
         label: "Lean it less",
-        message: `It leans ${degrees} too far. Pull along the slant lines.`,
+        message: `It leans ${degrees} too far. ${cure}`,
       };
 }
 
@@ -47,7 +55,7 @@ export function describeFault(
   }[hand.tool];
   const weight = hand.tool === "pointedPen" ? "shade" : "weight";
   const frame =
-    hand.gridType === "square" ? "in the square" : "against the baseline";
+    hand.gridType === "square" ? "in the square" : "against the lines";
   switch (fault.code) {
     case "reversedDirection":
       return {
@@ -67,6 +75,12 @@ export function describeFault(
         message: `You set off away from the start. Place the ${tool} first, then move.`,
       };
     case "incompletePath":
+      if (fault.amount > MOSTLY_MISSING_SHARE) {
+        return {
+          label: "Pull it further",
+          message: `A touch is not enough. Pull the ${tool} the whole way along the model.`,
+        };
+      }
       return {
         label: "Keep going",
         message:
@@ -87,13 +101,13 @@ export function describeFault(
     case "baselineOffset":
       return {
         label: isPositive ? "Sit it lower" : "Sit it higher",
-        message: `The stroke sits too ${isPositive ? "high" : "low"} ${frame}. Check the lines before you start.`,
+        message: `The stroke sits too ${isPositive ? "high" : "low"} ${frame}. Find its height before you start.`,
       };
     case "widthDeviation":
       return isPositive
         ? {
             label: "Make it narrower",
-            message: `It is ${percent} too wide. Draw the sides closer together.`,
+            message: `It is ${percent} too wide. Give it less room from side to side.`,
           }
         : {
             label: "Make it wider",
@@ -110,11 +124,11 @@ export function describeFault(
             message: `It is ${percent} too short. Reach for its full height.`,
           };
     case "slantDeviation":
-      return describeSlant(fault);
+      return describeSlant(fault, hand);
     case "shapeDeviation":
       return {
         label: "Strays here",
-        message: `The line strays at the mark. Look ahead of the ${tool}, to where it is going.`,
+        message: `The ink strays from the model at the mark. Look ahead of the ${tool}.`,
       };
     case "excessUpstrokePressure":
       return {

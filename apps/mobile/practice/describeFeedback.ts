@@ -12,6 +12,16 @@ export function findPartStroke(
   return findStroke(exercise.parts[partIndex]?.strokeId ?? "");
 }
 
+/** Returns the stroke that a note or a question about one part is filed under. A part of its own takes the letter's first. */
+export function findRelatedStrokeId(
+  exercise: Exercise,
+  partIndex: number,
+): string | undefined {
+  return [exercise.parts[partIndex], ...exercise.parts].find(
+    (part) => part?.strokeId,
+  )?.strokeId;
+}
+
 function describePart(exercise: Exercise, partIndex: number): string {
   return findPartStroke(exercise, partIndex)?.name ?? `Stroke ${partIndex + 1}`;
 }
@@ -34,11 +44,14 @@ export function describeFeedback(
   const title = getVerdict(result.score);
   const shortAdvice = correction?.label ?? title;
   if (!isComplete) {
+    const position = `${partIndex + 1} of ${exercise.parts.length}`;
     return {
       title,
-      partNote: `Stroke ${partIndex + 1} of ${exercise.parts.length}`,
+      partNote: feedback.isRejected
+        ? `Write stroke ${position} again`
+        : `Stroke ${position}`,
       advice: correction?.message ?? `Good. Go on to stroke ${partIndex + 2}.`,
-      shortAdvice,
+      shortAdvice: `${position} · ${shortAdvice}`,
     };
   }
   return {

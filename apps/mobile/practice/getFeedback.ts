@@ -3,7 +3,7 @@ import {
   combinePartResults,
   type SheetTransform,
 } from "@ductus/stroke-engine";
-import { type Attempt, getPartResults } from "./attempts";
+import { type Attempt, getAcceptedStrokes, getPartResults } from "./attempts";
 
 /** What the learner is told about an attempt so far. */
 export interface Feedback {
@@ -14,6 +14,8 @@ export interface Feedback {
   /** The transform under which that part was drawn. */
   transform: SheetTransform;
   isComplete: boolean;
+  /** True when that part must be written again. */
+  isRejected: boolean;
   isFromMemory: boolean;
 }
 
@@ -22,18 +24,32 @@ export function getFeedback(
   partCount: number,
 ): Feedback | null {
   const results = getPartResults(attempt);
+  const rejected = attempt?.inkStrokes.find(
+    (inkStroke) => inkStroke.isRejected,
+  );
+  if (attempt && rejected) {
+    return {
+      result: rejected.results[0],
+      partIndex: results.length,
+      transform: rejected.transform,
+      isComplete: false,
+      isRejected: true,
+      isFromMemory: attempt.isFromMemory,
+    };
+  }
   if (!attempt || results.length === 0) return null;
   const isComplete = results.length >= partCount;
   const combined = isComplete ? combinePartResults(results) : null;
   const partIndex = combined?.weakestPartIndex ?? results.length - 1;
-  const transforms = attempt.inkStrokes.flatMap(({ results, transform }) =>
-    results.map(() => transform),
+  const transforms = getAcceptedStrokes(attempt).flatMap(
+    ({ results, transform }) => results.map(() => transform),
   );
   return {
     result: combined ?? results[partIndex],
     partIndex,
     transform: transforms[partIndex],
     isComplete,
+    isRejected: false,
     isFromMemory: attempt.isFromMemory,
   };
 }

@@ -13,6 +13,7 @@ import {
   appendInkStroke,
   getOpenAttempt,
   getPartResults,
+  isRejectedStroke,
   removeLastInkStroke,
 } from "./attempts";
 import { describeFeedback } from "./describeFeedback";
@@ -87,6 +88,7 @@ export function usePracticeSession(exercise: Exercise): PracticeSession {
       path,
       transform: guides[0].transform,
       results: results ?? [],
+      isRejected: isRejectedStroke(results ?? [], partCount),
     };
     const nextAttempts = appendInkStroke(attempts, inkStroke, {
       partCount,

@@ -62,6 +62,8 @@ export function useRecordAttempt(): (attempt: AttemptSummary) => void {
       const attemptCount =
         ((await practiceDayStore.read(dayKey))?.attemptCount ?? 0) + 1;
       await practiceDayStore.write(dayKey, { dayKey, attemptCount });
+      // A read that began before the writes must finish first, or its result would replace the update.
+      await queryClient.prefetchQuery(progressQuery);
       queryClient.setQueryData(
         progressQuery.queryKey,
         (progress) =>

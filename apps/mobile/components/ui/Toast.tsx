@@ -19,7 +19,9 @@ import {
 import { Text } from "./Text";
 import { Touchable } from "./Touchable";
 
-const TOAST_DURATION_MS = 5000;
+const MAX_DURATION_MS = 5000;
+/** A toast with no action stays only long enough to be read, since it can cover controls. */
+const READING_TIME_MS = { base: 1500, perCharacter: 60 };
 /** Clears the tab bar and a screen's action bar. */
 const BOTTOM_OFFSET = 84;
 
@@ -39,11 +41,16 @@ const ToastContext = createContext<((toast: ToastContent) => void) | null>(
 
 function Toast({ id, message, action, onDismiss }: ToastProps): ReactNode {
   const { colors } = useTheme();
+  const readingTimeMs =
+    READING_TIME_MS.base + READING_TIME_MS.perCharacter * message.length;
+  const durationMs = action
+    ? MAX_DURATION_MS
+    : Math.min(readingTimeMs, MAX_DURATION_MS);
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(message);
-    const timeout = setTimeout(() => onDismiss(id), TOAST_DURATION_MS);
+    const timeout = setTimeout(() => onDismiss(id), durationMs);
     return () => clearTimeout(timeout);
-  }, [id, message, onDismiss]);
+  }, [id, message, durationMs, onDismiss]);
   return (
     <View style={[styles.toast, { backgroundColor: colors.textPrimary }]}>
       <Text color="textInverse" style={styles.message}>
@@ -67,7 +74,7 @@ function Toast({ id, message, action, onDismiss }: ToastProps): ReactNode {
   );
 }
 
-/** Shows toasts above every screen. Each has its own 5 s. */
+/** Shows toasts above every screen. Each has its own timer, of 5 s when it has an action. */
 export function ToastProvider({
   children,
 }: {

@@ -14,7 +14,10 @@ import {
 import { openCoach, openNewNote } from "@/lib/links";
 import { navigateBack } from "@/lib/navigateBack";
 import type { AttemptDetail } from "@/practice/attemptDetail";
-import { findPartStroke } from "@/practice/describeFeedback";
+import {
+  findPartStroke,
+  findRelatedStrokeId,
+} from "@/practice/describeFeedback";
 import {
   explainMetric,
   getAdvice,
@@ -37,6 +40,7 @@ export function AttemptDetailScreen({
 }: AttemptDetailScreenProps): ReactNode {
   const { result, partIndex, isFromMemory } = detail;
   const stroke = findPartStroke(exercise, partIndex);
+  const strokeId = findRelatedStrokeId(exercise, partIndex);
   const advice = getAdvice(result, exercise.hand, isFromMemory);
   const question = result.fault
     ? FAULT_SUMMARIES[result.fault.code].question
@@ -110,14 +114,16 @@ export function AttemptDetailScreen({
           label="Ask coach"
           variant="secondary"
           style={styles.action}
-          onPress={() => openCoach({ strokeId: stroke?.id, question })}
+          onPress={() =>
+            openCoach({ strokeId, question, exerciseId: exercise.id })
+          }
         />
         <Button
           label="Save attempt note"
           style={styles.action}
           onPress={leaveSheetThen(() =>
             openNewNote({
-              strokeId: stroke?.id,
+              strokeId,
               focusText: `Scored ${result.score}. ${advice}`,
             }),
           )}

@@ -3,8 +3,13 @@ import { impactAsync } from "expo-haptics";
 import { fireEvent, screen } from "expo-router/testing-library";
 import { AccessibilityInfo } from "react-native";
 import { exerciseProgressStore } from "@/progress/progressRecords";
-import { drawStroke, getGuidePoints, openCanvas } from "@/test/canvas";
-import { pressButton } from "@/test/renderApp";
+import {
+  drawStroke,
+  getGuidePoints,
+  getInkPaths,
+  openCanvas,
+} from "@/test/canvas";
+import { advanceTime, pressButton } from "@/test/renderApp";
 
 jest.mock("expo-haptics");
 
@@ -80,6 +85,24 @@ test("an attempt stores scores and no points", async () => {
   });
 });
 
+test("a score shows when the first read of progress ends after its write", async () => {
+  await openCanvas("copperplate-shade");
+  jest
+    .mocked(AsyncStorage.getAllKeys)
+    .mockImplementationOnce(
+      () => new Promise((resolve) => setTimeout(resolve, 500, [])),
+    );
+
+  await drawStroke(getGuidePoints());
+  await advanceTime(1000);
+  await pressButton("Back");
+  fireEvent.press(screen.getByLabelText("Practice"));
+
+  expect(
+    await screen.findByLabelText(/^Shade, Today, best score/),
+  ).toBeOnTheScreen();
+});
+
 test("a score that cannot be stored is reported", async () => {
   await openCanvas("copperplate-shade");
   jest
@@ -105,6 +128,17 @@ describe("from memory", () => {
     expect(
       (await exerciseProgressStore.read("copperplate-shade")).bestMemoryScore,
     ).toBeGreaterThanOrEqual(95);
+  });
+
+  test("earlier ink disappears once the pen is down", async () => {
+    await openCanvas("copperplate-shade");
+    const points = getGuidePoints();
+    await drawStroke(points);
+    fireEvent.press(screen.getByRole("switch", { name: "Show guide" }));
+
+    await drawStroke(points.slice(0, 5), { isHeld: true });
+
+    expect(getInkPaths()).toEqual([]);
   });
 
   test("the exemplar appears afterwards", async () => {
@@ -134,6 +168,17 @@ describe("the detail sheet", () => {
     expect(screen.getByDisplayValue(/wrong direction/)).toBeOnTheScreen();
   });
 
+  test("leaves the coach a way back to the canvas", async () => {
+    const app = await openCanvas("italic-letter-a");
+    await drawStroke(getGuidePoints());
+    await pressButton(/^Score \d+/);
+    await pressButton("Ask coach");
+
+    await pressButton("Back to Letter a");
+
+    expect(app.getPathname()).toBe("/practice/italic-letter-a");
+  });
+
   test("drafts a note with the correction", async () => {
     await drawReversedShade();
     await pressButton(/^Score \d+/);
@@ -147,6 +192,36 @@ describe("the detail sheet", () => {
 });
 
 describe("a letter", () => {
+  test("asks for a failed stroke again instead of moving on", async () => {
+    await openCanvas("italic-letter-a");
+    const firstGuide = getGuidePoints();
+
+    await drawStroke([...firstGuide].reverse());
+
+    expect(getGuidePoints()).toEqual(firstGuide);
+  });
+
+  test("is scored on the stroke that replaced a failed one", async () => {
+    await openCanvas("italic-letter-a");
+    await drawStroke(getGuidePoints().reverse());
+
+    await drawStroke(getGuidePoints());
+    await drawStroke(getGuidePoints());
+
+    expect(
+      (await exerciseProgressStore.read("italic-letter-a")).bestScore,
+    ).toBeGreaterThanOrEqual(95);
+  });
+
+  test("shows only its first start dot once it is finished", async () => {
+    await openCanvas("copperplate-letter-i");
+
+    await drawStroke(getGuidePoints());
+    await drawStroke(getGuidePoints());
+
+    expect(screen.getAllByTestId("start-dot")).toHaveLength(1);
+  });
+
   test("is stored once, after its last stroke", async () => {
     await openCanvas("italic-letter-a");
 
@@ -163,7 +238,7 @@ describe("a letter", () => {
 
   test("links to the drill of its weakest stroke", async () => {
     const app = await openCanvas("italic-letter-a");
-    await drawStroke(getGuidePoints().reverse());
+    await drawStroke(getGuidePoints().map(({ x, y }) => ({ x, y: y + 8 })));
     await drawStroke(getGuidePoints());
     await pressButton(/^Score \d+/);
 

@@ -28,6 +28,7 @@ const FULL_FEEDBACK = {
   maxFontScale: 1.2,
 };
 const SIDE_PANEL_WIDTH = 350;
+const MIN_FULL_SUBTITLE_WIDTH = 360;
 const MIN_ADVICE_HEIGHT = 600;
 
 export function CanvasScreen({ exercise }: { exercise: Exercise }): ReactNode {
@@ -48,6 +49,10 @@ export function CanvasScreen({ exercise }: { exercise: Exercise }): ReactNode {
     height < minHeight || fontScale > FULL_FEEDBACK.maxFontScale;
   // The panel stands on the side away from the writing hand.
   const landscapeDirection = isLeftHanded ? "row" : "row-reverse";
+  const angles = describeAngles(
+    getFigureGuides(exercise)[session.partIndex].hand,
+  );
+  const subtitles = [exercise.hand.name, angles].filter(Boolean);
   const hasAdvice = isLandscape && height >= MIN_ADVICE_HEIGHT;
   const currentStroke = findPartStroke(exercise, session.partIndex);
 
@@ -55,12 +60,11 @@ export function CanvasScreen({ exercise }: { exercise: Exercise }): ReactNode {
     <Screen>
       <StackHeader
         title={exercise.name}
-        subtitle={[
-          exercise.hand.name,
-          describeAngles(getFigureGuides(exercise)[session.partIndex].hand),
-        ]
-          .filter(Boolean)
-          .join(" · ")}
+        subtitle={
+          width < MIN_FULL_SUBTITLE_WIDTH
+            ? subtitles.at(-1)
+            : subtitles.join(" · ")
+        }
         actionCount={2}
         action={
           <>
@@ -73,7 +77,7 @@ export function CanvasScreen({ exercise }: { exercise: Exercise }): ReactNode {
           </>
         }
       />
-      <LatestNoteLine strokeId={exercise.id} />
+      <LatestNoteLine exercise={exercise} />
       <View
         style={[
           styles.body,

@@ -85,6 +85,7 @@ export function CanvasSheet({
         <FinishedInkLayer
           layout={layout}
           attempts={attempts}
+          hasEarlierAttempts={isGuideVisible}
           isLatestDimmed={
             demonstration.isPlaying || (isWriting && partIndex === 0)
           }
@@ -98,7 +99,12 @@ export function CanvasSheet({
           />
         )}
         {isGuideVisible && (
-          <CueLayer layout={layout} partIndex={partIndex} inkWidth={inkWidth} />
+          <CueLayer
+            layout={layout}
+            partIndex={partIndex}
+            inkWidth={inkWidth}
+            hasLaterDots={!shownFeedback?.isComplete}
+          />
         )}
         {shownFeedback?.result.fault && (
           <FaultLayer

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Icon, type IconName, Text, Touchable } from "@/components/ui";
 import { openNewNote } from "@/lib/links";
-import { findPartStroke } from "@/practice/describeFeedback";
+import { findRelatedStrokeId } from "@/practice/describeFeedback";
 import type { Exercise } from "@/practice/exercise";
 import type { PracticeSession } from "@/practice/usePracticeSession";
 import { usePreferences } from "@/settings/usePreferences";
@@ -33,10 +33,10 @@ function listTools({
   onToggleSlantLines,
 }: CanvasToolbarProps): CanvasTool[] {
   const isEmpty = session.attempts.length === 0;
-  const noteStrokeId = findPartStroke(
+  const noteStrokeId = findRelatedStrokeId(
     exercise,
     session.feedback?.partIndex ?? 0,
-  )?.id;
+  );
   return [
     {
       text: "Undo",

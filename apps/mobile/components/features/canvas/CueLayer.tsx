@@ -11,6 +11,8 @@ interface CueLayerProps {
   layout: SheetLayout;
   partIndex: number;
   inkWidth: number;
+  /** False over a finished letter, whose dots they would hide. */
+  hasLaterDots: boolean;
 }
 
 /** The start dots and direction arrows, which lie over the ink. */
@@ -18,12 +20,13 @@ export const CueLayer = memo(function CueLayer({
   layout,
   partIndex,
   inkWidth,
+  hasLaterDots,
 }: CueLayerProps): ReactNode {
   const { guides } = layout;
   const isLetter = guides.length > 1;
   const upcoming = guides
     .map((guide, index) => ({ guide, number: index + 1 }))
-    .slice(partIndex);
+    .slice(partIndex, hasLaterDots ? undefined : partIndex + 1);
   const visibleDots = upcoming.filter(({ guide }, index) =>
     upcoming
       .slice(0, index)

@@ -1,6 +1,7 @@
 import { buildExemplarPath, formatPolyline } from "@ductus/stroke-engine";
 import { memo, type ReactNode, useMemo } from "react";
 import { G, Path } from "react-native-svg";
+import { StartDot } from "@/components/features/ink/StartMarks";
 import { SvgLayer } from "@/components/features/ink/SvgLayer";
 import type { SheetLayout } from "@/components/features/ink/sheetLayout";
 import { useTheme } from "@/theme/ThemeProvider";
@@ -9,7 +10,7 @@ const EXEMPLAR_OPACITY = { current: 0.15, other: 0.07 };
 
 interface ExemplarLayerProps {
   layout: SheetLayout;
-  /** The part to emphasize and dash, or null to show the whole exemplar plainly. */
+  /** The part to emphasize and dash, or null to show the whole exemplar and its start. */
   partIndex: number | null;
   offsetX?: number;
 }
@@ -41,6 +42,7 @@ export const ExemplarLayer = memo(function ExemplarLayer({
           d={paths.filter((_, index) => isCurrent(index)).join("")}
           fillOpacity={EXEMPLAR_OPACITY.current}
         />
+        {partIndex === null && <StartDot guide={layout.guides[0]} />}
       </G>
       {partIndex !== null && (
         <Path

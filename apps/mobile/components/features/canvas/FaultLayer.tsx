@@ -28,7 +28,10 @@ interface FaultLayerProps {
 }
 
 /** Returns the side of `mark` on which the label is furthest from the figure. */
-function findLabelCenter(mark: Bounds, { size, guides }: SheetLayout): Point {
+function findLabelCenter(
+  mark: Bounds,
+  { size, guides, transform }: SheetLayout,
+): Point {
   const middle = {
     x: (mark.minX + mark.maxX) / 2,
     y: (mark.minY + mark.maxY) / 2,
@@ -42,7 +45,15 @@ function findLabelCenter(mark: Bounds, { size, guides }: SheetLayout): Point {
     x: clamp(x, LABEL.halfWidth, size.width - LABEL.halfWidth),
     y: clamp(y, LABEL.fontSize, size.height - LABEL.fontSize),
   }));
-  const obstacles = [middle, ...guides.flatMap((guide) => guide.points)];
+  const ruleLabels = [
+    transform.baselineY + LABEL.fontSize,
+    transform.baselineY - transform.unitSize - LABEL.gap,
+  ].map((y) => ({ x: LABEL.halfWidth, y }));
+  const obstacles = [
+    middle,
+    ...ruleLabels,
+    ...guides.flatMap((guide) => guide.points),
+  ];
   const clearances = candidates.map(({ x, y }) =>
     Math.min(
       ...[-1, -0.5, 0, 0.5, 1].map((side) =>

@@ -1,11 +1,18 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Icon, Text } from "@/components/ui";
-import { useStrokeNotes } from "@/journal/useStrokeNotes";
+import { useLatestNote } from "@/journal/useLatestNote";
+import type { Exercise } from "@/practice/exercise";
 import { spacing } from "@/theme/tokens";
 
-export function LatestNoteLine({ strokeId }: { strokeId: string }): ReactNode {
-  const note = useStrokeNotes(strokeId).at(0);
+export function LatestNoteLine({
+  exercise,
+}: {
+  exercise: Exercise;
+}): ReactNode {
+  const note = useLatestNote(
+    exercise.parts.flatMap((part) => part.strokeId ?? []),
+  );
   if (!note) return null;
   return (
     <View style={styles.line}>

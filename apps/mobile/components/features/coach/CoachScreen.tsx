@@ -10,6 +10,7 @@ import { Screen, TabHeader } from "@/components/layout";
 import { Divider } from "@/components/ui";
 import { CoachBody } from "./CoachBody";
 import { Composer } from "./Composer";
+import { ReturnLink } from "./ReturnLink";
 import { useReplyAnnouncement } from "./useReplyAnnouncement";
 import { useThreadScroll } from "./useThreadScroll";
 
@@ -42,6 +43,7 @@ export function CoachScreen({ prefill }: { prefill: DraftPrefill }): ReactNode {
       {/* As a direct child of Screen, its frame is in window coordinates and ends at the tab bar, so the padding excludes the bar's height. */}
       <KeyboardAvoidingView behavior="padding" style={styles.content}>
         <TabHeader title="Coach" subtitle={getSubtitle(coach)} />
+        <ReturnLink linkedExerciseId={prefill.exerciseId} />
         <CoachBody
           coach={coach}
           scroll={scroll}

@@ -4,13 +4,13 @@ import type { ReactNode } from "react";
 import { IconTile, ListRow } from "@/components/ui";
 import { journalQuery } from "@/journal/journalQuery";
 import { useSetJournalTarget } from "@/journal/useJournalTarget";
-import { useStrokeNotes } from "@/journal/useStrokeNotes";
 import { formatCount } from "@/lib/formatCount";
 
 /** A stroke's note count and latest note. Opens the Journal filtered to that stroke. */
 export function StrokeNotesRow({ strokeId }: { strokeId: string }): ReactNode {
-  const { isSuccess, isError } = useQuery(journalQuery);
-  const notes = useStrokeNotes(strokeId);
+  const { data: journal, isSuccess, isError } = useQuery(journalQuery);
+  const notes =
+    journal?.notes.filter((note) => note.strokeId === strokeId) ?? [];
   const setJournalTarget = useSetJournalTarget();
   const countText =
     notes.length === 0 ? "No notes yet" : formatCount(notes.length, "note");

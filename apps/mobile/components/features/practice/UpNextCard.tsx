@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { InkThumbnail } from "@/components/features/ink/InkThumbnail";
 import { Button, Card, Text } from "@/components/ui";
-import { useStrokeNotes } from "@/journal/useStrokeNotes";
+import { useLatestNote } from "@/journal/useLatestNote";
 import type { UpNext, UpNextReason } from "@/progress/getUpNext";
 import { spacing } from "@/theme/tokens";
 
@@ -16,7 +16,7 @@ const REASON_TEXTS: Record<UpNextReason, string> = {
 };
 
 export function UpNextCard({ stroke, reason }: UpNext): ReactNode {
-  const note = useStrokeNotes(stroke.id).at(0);
+  const note = useLatestNote([stroke.id]);
   return (
     <Card>
       <Text variant="label" role="heading">

@@ -6,7 +6,7 @@ import { useContentWidth } from "@/components/layout";
 
 /** The points that the rest of the offer needs, so that Buy shows without scrolling. */
 const OFFER_HEIGHT = 540;
-const MIN_HEIGHT = 80;
+const MIN_HEIGHT = 60;
 const MAX_HEIGHT = 240;
 
 export function ProSpecimen(): ReactNode {
@@ -14,12 +14,13 @@ export function ProSpecimen(): ReactNode {
   const insets = useSafeAreaInsets();
   const availableHeight =
     useWindowDimensions().height - insets.top - insets.bottom - OFFER_HEIGHT;
+  if (availableHeight < MIN_HEIGHT) return null;
   return (
     <InkVignette
       handId="copperplate"
       word="unlimited"
       width={width}
-      height={Math.min(Math.max(availableHeight, MIN_HEIGHT), MAX_HEIGHT)}
+      height={Math.min(availableHeight, MAX_HEIGHT)}
     />
   );
 }

@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { Switch } from "react-native";
 import { type IconName, IconTile, ListRow } from "@/components/ui";
 import { useTheme } from "@/theme/ThemeProvider";
+import { palettes } from "@/theme/tokens";
 
 interface SwitchRowProps {
   title: string;
@@ -29,6 +30,7 @@ export function SwitchRow({
           aria-label={title}
           value={value}
           onValueChange={onChange}
+          thumbColor={palettes.light.surface}
           trackColor={{ false: colors.gridLine, true: colors.success }}
         />
       }
