@@ -15,6 +15,7 @@ import pointedPenHands from "../../data/coach/answers/pointed-pen-hands.json";
 import pointedPenStrokes from "../../data/coach/answers/pointed-pen-strokes.json";
 import practisingOnAScreen from "../../data/coach/answers/practising-on-a-screen.json";
 import theBody from "../../data/coach/answers/the-body.json";
+import writingLetters from "../../data/coach/answers/writing-letters.json";
 import type { OfflineAnswer } from "./schemas";
 
 // Tests validate the JSON against the schema, so that launch does not have to.
@@ -36,4 +37,5 @@ export const offlineAnswers: readonly OfflineAnswer[] = [
   ...pointedPenStrokes,
   ...practisingOnAScreen,
   ...theBody,
+  ...writingLetters,
 ];
