@@ -1,4 +1,5 @@
 import { getHandStrokes, type Hand } from "@ductus/content";
+import { countMeasureSteps } from "@ductus/stroke-engine";
 import { formatCount } from "@/lib/formatCount";
 
 export const TOOL_NAMES: Record<Hand["tool"], string> = {
@@ -42,7 +43,7 @@ export function getHandMeasures(hand: Hand): HandMeasure[] {
     square: { label: "Grid", value: "Square" },
     dots: {
       label: "Alif",
-      value: formatCount(Math.round(1 / (hand.nibWidth * Math.SQRT2)), "dot"),
+      value: formatCount(countMeasureSteps(hand), "dot"),
     },
   }[hand.gridType];
   return [slant, tool, proportions];

@@ -5,12 +5,14 @@ export {
   getArcLengths,
   getDirection,
   getDistance,
+  getLength,
   type Point,
   translatePoint,
 } from "./geometry/point";
 export { clamp } from "./geometry/scalar";
 export {
   buildGridLines,
+  countMeasureSteps,
   type GridLines,
   type RuleName,
 } from "./grid/buildGridLines";
@@ -43,6 +45,7 @@ export { combinePartResults } from "./scoring/letter/combinePartResults";
 export { scoreLetterStroke } from "./scoring/letter/scoreLetterStroke";
 export { isGuideMatch } from "./scoring/match/isGuideMatch";
 export { scoreAttempt } from "./scoring/scoreAttempt";
+export { START_HALO_RADIUS_PT } from "./scoring/shape/isFaultVisible";
 export { measureSlantDeg } from "./scoring/slant/measureSlantDeg";
 export {
   type AttemptInput,

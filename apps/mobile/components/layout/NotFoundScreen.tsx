@@ -1,24 +1,21 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { InkVignette } from "@/components/features/ink/InkVignette";
-import { StateMessage } from "@/components/ui";
 import { Screen } from "./Screen";
-import { ScrollContent } from "./ScrollContent";
+import { StateContent } from "./StateContent";
 
 export function NotFoundScreen(): ReactNode {
   return (
     <Screen>
-      <ScrollContent>
-        <StateMessage
-          picture={<InkVignette handId="copperplate" word="oh" />}
-          title="Page not found"
-          message="That link does not lead to anything in Ductus."
-          action={{
-            label: "Open Reference",
-            onPress: () => router.dismissTo("/"),
-          }}
-        />
-      </ScrollContent>
+      <StateContent
+        picture={<InkVignette handId="copperplate" word="oh" />}
+        title="Page not found"
+        message="That link does not lead to anything in Ductus."
+        action={{
+          label: "Open Reference",
+          onPress: () => router.dismissTo("/"),
+        }}
+      />
     </Screen>
   );
 }

@@ -1,11 +1,11 @@
 import {
   type Fault,
   type GuideGeometry,
+  getLength,
   scoreAttempt,
 } from "@ductus/stroke-engine";
 import {
   CAREFUL_FINGER,
-  getLength,
   LIGHT_STYLUS,
   placeGuides,
   runInjections,

@@ -55,3 +55,11 @@ export function getArcLengths(points: readonly Point[]): number[] {
     return length;
   });
 }
+
+export function getLength(points: readonly Point[]): number {
+  let length = 0;
+  for (let index = 1; index < points.length; index++) {
+    length += getDistance(points[index - 1], points[index]);
+  }
+  return length;
+}

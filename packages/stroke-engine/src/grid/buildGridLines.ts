@@ -73,6 +73,11 @@ function buildSlantPath(
   return path;
 }
 
+/** Returns the height of the body in nib widths, or in reed dots corner to corner. */
+export function countMeasureSteps({ nibWidth, gridType }: HandMetrics): number {
+  return Math.round(1 / (nibWidth * (gridType === "dots" ? Math.SQRT2 : 1)));
+}
+
 /** Stacks nib-width squares, or reed dots corner to corner, through the body. */
 function buildMeasurePath(
   hand: HandMetrics,
@@ -81,9 +86,7 @@ function buildMeasurePath(
 ): string {
   if (hand.nibAngleDeg === null) return "";
   const hasDots = hand.gridType === "dots";
-  const stepCount = Math.round(
-    1 / (hand.nibWidth * (hasDots ? Math.SQRT2 : 1)),
-  );
+  const stepCount = countMeasureSteps(hand);
   const step = transform.unitSize / stepCount;
   let path = "";
   for (let index = 0; index < stepCount; index++) {

@@ -1,12 +1,12 @@
 import svgpath from "svgpath";
 import { type CubicCurve, evaluateCubic } from "../geometry/evaluateCubic";
-import { getArcLengths, interpolatePoint, type Point } from "../geometry/point";
+import { getLength, interpolatePoint, type Point } from "../geometry/point";
 
 /** Keeps tight turns smooth, however short they are. */
 const MIN_CURVE_STEP_COUNT = 7;
 
 function countSteps(polygon: readonly Point[], maxStep: number): number {
-  return Math.ceil(getArcLengths(polygon)[polygon.length - 1] / maxStep);
+  return Math.ceil(getLength(polygon) / maxStep);
 }
 
 /**

@@ -1,4 +1,5 @@
 import type { Point } from "../geometry/point";
+import { getLength } from "../geometry/point";
 import type { GuideGeometry } from "../guide/types";
 import type { PointerSample } from "../types";
 import { buildCenterline, type Centerline } from "./path/buildCenterline";
@@ -6,7 +7,6 @@ import { comparePaths, type PathComparison } from "./path/comparePaths";
 import { measureShortfall } from "./path/measureShortfall";
 import {
   getCentroidOffset,
-  getLength,
   resamplePoints,
   shiftPoints,
 } from "./path/polyline";

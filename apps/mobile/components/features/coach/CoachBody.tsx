@@ -1,11 +1,13 @@
 import type { ReactNode } from "react";
-import { ActivityIndicator, StyleSheet } from "react-native";
 import type { QuestionInput } from "@/coach/exchange";
 import type { Coach } from "@/coach/useCoach";
-import { ScrollContent } from "@/components/layout";
-import { Notice, StateMessage } from "@/components/ui";
+import {
+  LoadingContent,
+  ScrollContent,
+  StateContent,
+} from "@/components/layout";
+import { Notice } from "@/components/ui";
 import { formatCount } from "@/lib/formatCount";
-import { useTheme } from "@/theme/ThemeProvider";
 import { EmptyThread } from "./EmptyThread";
 import { Thread } from "./Thread";
 import { UpsellCard } from "./UpsellCard";
@@ -25,26 +27,17 @@ export function CoachBody({
   attachedStrokeId,
   onAsk,
 }: CoachBodyProps): ReactNode {
-  const { colors } = useTheme();
   if (coach.hasLoadError) {
     return (
-      <ScrollContent>
-        <StateMessage
-          title="Your questions could not be opened"
-          message="They are still on this device."
-          action={{ label: "Try again", onPress: coach.retryLoad }}
-        />
-      </ScrollContent>
+      <StateContent
+        title="Your questions could not be opened"
+        message="They are still on this device."
+        action={{ label: "Try again", onPress: coach.retryLoad }}
+      />
     );
   }
   if (!coach.history) {
-    return (
-      <ActivityIndicator
-        aria-label="Loading"
-        color={colors.textMuted}
-        style={styles.spinner}
-      />
-    );
+    return <LoadingContent />;
   }
 
   const { exchanges, unreadableCount } = coach.history;
@@ -82,5 +75,3 @@ export function CoachBody({
     />
   );
 }
-
-const styles = StyleSheet.create({ spinner: { flex: 1 } });

@@ -2,6 +2,7 @@ import {
   formatPolyline,
   type GuideGeometry,
   getAngleDirection,
+  START_HALO_RADIUS_PT,
   translatePoint,
 } from "@ductus/stroke-engine";
 import type { ReactNode } from "react";
@@ -10,7 +11,7 @@ import { useTheme } from "@/theme/ThemeProvider";
 import { fontFamily } from "@/theme/tokens";
 import { buildDirectionCues } from "./buildDirectionCues";
 
-const DOT_RADIUS = { plain: 5.5, numbered: 9, halo: 13 };
+const DOT_RADIUS = { plain: 5.5, numbered: 9, halo: START_HALO_RADIUS_PT };
 /** How far the nib-angle line extends past each side of the nib. */
 const NIB_LINE_OVERHANG = 12;
 

@@ -5,6 +5,7 @@ import {
   getArcLengths,
   getDirection,
   getDistance,
+  getLength,
   type Point,
   translatePoint,
 } from "@ductus/stroke-engine";
@@ -72,7 +73,7 @@ export function buildDirectionCues(
   { points }: GuideGeometry,
   inkWidth: number,
 ): string {
-  const totalLength = getArcLengths(points)[points.length - 1];
+  const totalLength = getLength(points);
   if (totalLength < MIN_GUIDE_LENGTH) return "";
   return (totalLength > TWO_ARROW_LENGTH ? ARROW_RANGES.two : ARROW_RANGES.one)
     .map((range) => {

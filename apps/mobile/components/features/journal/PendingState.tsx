@@ -1,9 +1,7 @@
 import type { UseQueryResult } from "@tanstack/react-query";
 import type { ReactNode } from "react";
-import { ActivityIndicator, StyleSheet } from "react-native";
-import { ScrollContent } from "@/components/layout";
-import { IconTile, StateMessage } from "@/components/ui";
-import { useTheme } from "@/theme/ThemeProvider";
+import { LoadingContent, StateContent } from "@/components/layout";
+import { IconTile } from "@/components/ui";
 
 interface PendingStateProps {
   query: Pick<UseQueryResult, "isError" | "refetch">;
@@ -15,26 +13,15 @@ export function PendingState({
   query,
   errorTitle,
 }: PendingStateProps): ReactNode {
-  const { colors } = useTheme();
   if (!query.isError) {
-    return (
-      <ActivityIndicator
-        aria-label="Loading"
-        color={colors.textMuted}
-        style={styles.spinner}
-      />
-    );
+    return <LoadingContent />;
   }
   return (
-    <ScrollContent>
-      <StateMessage
-        picture={<IconTile icon="alert-circle-outline" tone="accent" />}
-        title={errorTitle}
-        message="Nothing has been changed or deleted. Try again, or restart the app."
-        action={{ label: "Retry", onPress: () => query.refetch() }}
-      />
-    </ScrollContent>
+    <StateContent
+      picture={<IconTile icon="alert-circle-outline" tone="accent" />}
+      title={errorTitle}
+      message="Nothing has been changed or deleted. Try again, or restart the app."
+      action={{ label: "Retry", onPress: () => query.refetch() }}
+    />
   );
 }
-
-const styles = StyleSheet.create({ spinner: { flex: 1 } });

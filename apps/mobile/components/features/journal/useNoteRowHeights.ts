@@ -1,3 +1,4 @@
+import { clamp } from "@ductus/stroke-engine";
 import { useWindowDimensions } from "react-native";
 import { getLineHeight, MAX_FONT_SCALE } from "@/components/ui";
 import { spacing } from "@/theme/tokens";
@@ -19,7 +20,7 @@ export const CARD_GAP = spacing.sm;
 /** Every card has one height, so that the list can scroll straight to any note. */
 export function useNoteRowHeights(): NoteRowHeights {
   const { fontScale } = useWindowDimensions();
-  const scale = Math.min(Math.max(fontScale, 1), MAX_FONT_SCALE);
+  const scale = clamp(fontScale, 1, MAX_FONT_SCALE);
   return {
     headingHeight: Math.ceil(HEADING_TEXT_HEIGHT * scale) + 2 * spacing.sm,
     cardHeight: Math.ceil(CARD_TEXT_HEIGHT * scale) + 2 * spacing.md,

@@ -1,15 +1,18 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
-import { ActivityIndicator, FlatList, StyleSheet, View } from "react-native";
+import { FlatList, StyleSheet, View } from "react-native";
 import { InkVignette } from "@/components/features/ink/InkVignette";
-import { contentColumn, ScrollContent } from "@/components/layout";
-import { Card, FactCards, Notice, StateMessage, Text } from "@/components/ui";
+import {
+  contentColumn,
+  LoadingContent,
+  StateContent,
+} from "@/components/layout";
+import { Card, FactCards, Notice, Text } from "@/components/ui";
 import { Calendar } from "@/components/ui/Calendar";
 import { formatCount } from "@/lib/formatCount";
 import { findExercise } from "@/practice/exercise";
 import { isMastered, sortByLatestPractice } from "@/progress/progressMetrics";
 import { type Progress, useProgress } from "@/progress/useProgress";
-import { useTheme } from "@/theme/ThemeProvider";
 import { spacing } from "@/theme/tokens";
 import { ExerciseProgressRow } from "./ExerciseProgressRow";
 import { HandMastery } from "./HandMastery";
@@ -53,40 +56,28 @@ function ProgressSummary({ progress }: { progress: Progress }): ReactNode {
 }
 
 export function ProgressView(): ReactNode {
-  const { colors } = useTheme();
   const { data: progress, isError, refetch } = useProgress();
   if (isError) {
     return (
-      <ScrollContent>
-        <StateMessage
-          title="Your scores could not be read"
-          message="Nothing has been changed or lost."
-          action={{ label: "Retry", onPress: refetch }}
-        />
-      </ScrollContent>
-    );
-  }
-  if (!progress)
-    return (
-      <ActivityIndicator
-        aria-label="Loading progress"
-        color={colors.textMuted}
-        style={styles.loading}
+      <StateContent
+        title="Your scores could not be read"
+        message="Nothing has been changed or lost."
+        action={{ label: "Retry", onPress: refetch }}
       />
     );
+  }
+  if (!progress) return <LoadingContent label="Loading progress" />;
   if (progress.exercises.size === 0 && progress.unreadableCount === 0) {
     return (
-      <ScrollContent>
-        <StateMessage
-          picture={<InkVignette handId="foundational" word="begin" />}
-          title="No practice yet"
-          message="Trace a stroke, and your practice days, scores and habits will gather here."
-          action={{
-            label: "Start practising",
-            onPress: () => router.navigate("/practice"),
-          }}
-        />
-      </ScrollContent>
+      <StateContent
+        picture={<InkVignette handId="foundational" word="begin" />}
+        title="No practice yet"
+        message="Trace a stroke, and your practice days, scores and habits will gather here."
+        action={{
+          label: "Start practising",
+          onPress: () => router.navigate("/practice"),
+        }}
+      />
     );
   }
   return (
@@ -107,7 +98,6 @@ export function ProgressView(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  loading: { flex: 1 },
   list: { gap: spacing.sm, paddingBottom: spacing.lg },
   summary: { gap: spacing.md },
 });

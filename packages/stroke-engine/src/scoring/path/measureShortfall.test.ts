@@ -1,9 +1,10 @@
+import { getLength } from "../../geometry/point";
 import type { PointerSample } from "../../types";
 import { scoreAttempt } from "../scoreAttempt";
 import { createGuide, EDGED_HAND, PATHS } from "../testing/fixtures";
 import { simulateTrace } from "../testing/simulateTrace";
 import { measureShortfall } from "./measureShortfall";
-import { getLength, resamplePoints } from "./polyline";
+import { resamplePoints } from "./polyline";
 
 const guide = createGuide(PATHS.retracedFoot, EDGED_HAND);
 /** The foot turns back 36 pt before its end, and forward again at 25 pt. */

@@ -3,11 +3,11 @@ import {
   getDirection,
   getDistance,
   getDotProduct,
+  getLength,
   type Point,
   translatePoint,
 } from "../../geometry/point";
 import { clamp } from "../../geometry/scalar";
-import { getLength } from "./polyline";
 
 /**
  * Where the guide passes twice, the length written and the last direction decide. These

@@ -2,18 +2,9 @@ import { getBounds } from "../../geometry/bounds";
 import {
   getArcLengths,
   getDirection,
-  getDistance,
   interpolatePoint,
   type Point,
 } from "../../geometry/point";
-
-export function getLength(points: readonly Point[]): number {
-  let length = 0;
-  for (let index = 1; index < points.length; index++) {
-    length += getDistance(points[index - 1], points[index]);
-  }
-  return length;
-}
 
 /** Returns the diagonal of the bounding box. */
 export function getExtent(points: readonly Point[]): number {

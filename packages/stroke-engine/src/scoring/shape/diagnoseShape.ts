@@ -1,10 +1,9 @@
-import { getDistance, type Point } from "../../geometry/point";
+import { getDistance, getLength, type Point } from "../../geometry/point";
 import { getShear } from "../../guide/sampleGuide";
 import type { Comparison } from "../compareAttempt";
 import { comparePaths } from "../path/comparePaths";
 import {
   getCentroidOffset,
-  getLength,
   resamplePoints,
   shiftPoints,
 } from "../path/polyline";

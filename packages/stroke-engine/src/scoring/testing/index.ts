@@ -1,4 +1,3 @@
-export { getLength } from "../path/polyline";
 export { getQuantile } from "../statistics";
 export { createRandom, drawGaussian } from "./createRandom";
 export { placeGuides } from "./placeGuides";

@@ -1,6 +1,6 @@
-import { getArcLengths } from "../../geometry/point";
+import { getArcLengths, getLength } from "../../geometry/point";
 import type { GuideGeometry } from "../../guide/types";
-import { getLength, getTangents } from "../path/polyline";
+import { getTangents } from "../path/polyline";
 import type { FaultInjection } from "./faultInjection";
 import { LIGHT_STYLUS, simulateTrace } from "./simulateTrace";
 

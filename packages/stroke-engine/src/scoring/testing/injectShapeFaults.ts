@@ -2,17 +2,13 @@ import { getBounds } from "../../geometry/bounds";
 import {
   getDirection,
   getDistance,
+  getLength,
   translatePoint,
 } from "../../geometry/point";
 import { smoothstep } from "../../geometry/scalar";
 import { getShear } from "../../guide/sampleGuide";
 import type { GuideGeometry, GuidePoint } from "../../guide/types";
-import {
-  getCenter,
-  getExtent,
-  getLength,
-  resamplePoints,
-} from "../path/polyline";
+import { getCenter, getExtent, resamplePoints } from "../path/polyline";
 import { resamplePressures } from "../pressure/pairPressures";
 import { fitStraightSlant } from "../slant/fitSlant";
 import type { FaultInjection } from "./faultInjection";

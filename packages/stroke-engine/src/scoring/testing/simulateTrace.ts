@@ -1,8 +1,8 @@
-import { getArcLengths, type Point } from "../../geometry/point";
+import { getArcLengths, getLength, type Point } from "../../geometry/point";
 import { clamp, interpolate } from "../../geometry/scalar";
 import type { GuidePoint } from "../../guide/types";
 import type { PointerSample } from "../../types";
-import { getLength, resamplePoints } from "../path/polyline";
+import { resamplePoints } from "../path/polyline";
 import { resamplePressures } from "../pressure/pairPressures";
 import { createRandom, drawGaussian, type Random } from "./createRandom";
 

@@ -1,8 +1,7 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { InkVignette } from "@/components/features/ink/InkVignette";
-import { Screen, ScrollContent, StackHeader } from "@/components/layout";
-import { StateMessage } from "@/components/ui";
+import { Screen, StackHeader, StateContent } from "@/components/layout";
 import { useStoredNote } from "@/journal/useStoredNote";
 import { PendingState } from "../PendingState";
 import { NoteEditorScreen } from "./NoteEditorScreen";
@@ -15,17 +14,15 @@ export function StoredNoteScreen({ noteId }: { noteId: string }): ReactNode {
     <Screen>
       <StackHeader title="Edit note" />
       {query.isSuccess ? (
-        <ScrollContent>
-          <StateMessage
-            picture={<InkVignette handId="italic" word="none" />}
-            title="Note not found"
-            message="This note is no longer in your journal."
-            action={{
-              label: "Open Journal",
-              onPress: () => router.dismissTo("/journal"),
-            }}
-          />
-        </ScrollContent>
+        <StateContent
+          picture={<InkVignette handId="italic" word="none" />}
+          title="Note not found"
+          message="This note is no longer in your journal."
+          action={{
+            label: "Open Journal",
+            onPress: () => router.dismissTo("/journal"),
+          }}
+        />
       ) : (
         <PendingState query={query} errorTitle="This note could not be read" />
       )}
